@@ -91,6 +91,8 @@ export interface MilestoneReader extends RecordReader<Milestone> {
 }
 
 export interface TaskReader extends RecordReader<Task> {
+  /** Sorted by `position`. */
+  listByProject(projectId: string): Promise<Task[]>;
   /** Sorted by `position`. A null `milestoneId` selects the tasks without one. */
   listBySection(projectId: string, milestoneId: string | null): Promise<Task[]>;
   getNextPosition(

@@ -2,7 +2,7 @@ export type SqlValue = string | number | null;
 
 /**
  * One connection to SQLite. Callers keep to the dialect of SQLite 3.9, which
- * Android 7 ships, and `createSqlRepository` serialises their calls.
+ * Android 7 ships, and `openSqlRepository` serialises their calls.
  */
 export interface SqlDriver {
   /**

@@ -1,0 +1,94 @@
+import { MAX_EMAIL_COUNT } from './limits';
+
+/** The value of the email field: accepted addresses and the text still in its input. */
+export interface EmailInput {
+  addresses: string[];
+  pendingText: string;
+}
+
+export type EmailProblem = 'emailInvalid' | 'emailLimit' | 'emailDuplicate';
+
+// RFC 5321 limits an address to 254 characters.
+const MAX_ADDRESS_LENGTH = 254;
+const ADDRESS_PATTERN =
+  /^[^\s\0@,;:<>()"]+@[^\s\0@,;:<>()".]+(\.[^\s\0@,;:<>()".]+)+$/;
+// An entry ends at a comma, semicolon or line break outside double quotes.
+const ENTRY_PATTERN = /(?:["“„][^"“”\n\r]*["“”]|[^,;\n\r])+/g;
+// Contact apps wrap copied addresses in zero-width and direction marks.
+const FORMAT_CHARACTER_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
+
+export function isEmailAddress(text: string): boolean {
+  return (
+    text.length <= MAX_ADDRESS_LENGTH &&
+    text === text.toLowerCase() &&
+    ADDRESS_PATTERN.test(text)
+  );
+}
+
+function normalizeAddress(text: string): string {
+  return text
+    .trim()
+    .toLowerCase()
+    .replace(/^mailto:/, '');
+}
+
+/** Returns the addresses in `entry`, or null if any part of it is not an address. */
+function parseEntry(entry: string): string[] | null {
+  const bracketedTexts = entry.match(/<[^<>]*>/g);
+  const addresses = (
+    bracketedTexts?.map(text => text.slice(1, -1)) ?? entry.split(/\s+/)
+  ).map(normalizeAddress);
+  return addresses.every(isEmailAddress) ? addresses : null;
+}
+
+function splitEntries(text: string): string[] {
+  const entries =
+    text.replace(FORMAT_CHARACTER_PATTERN, '').match(ENTRY_PATTERN) ?? [];
+  return entries.map(entry => entry.trim()).filter(entry => entry !== '');
+}
+
+/**
+ * Moves the addresses in `pendingText` to `addresses`. Entries that are invalid
+ * or above the limit stay in `pendingText`, and duplicates are dropped.
+ * `problem` is the most serious of the three.
+ */
+export function commitPendingEmails(input: EmailInput): {
+  value: EmailInput;
+  problem: EmailProblem | null;
+} {
+  const addresses = [...input.addresses];
+  const rejectedEntries: string[] = [];
+  const problems = new Set<EmailProblem>();
+
+  for (const entry of splitEntries(input.pendingText)) {
+    const parsedAddresses = parseEntry(entry);
+    if (parsedAddresses === null) {
+      problems.add('emailInvalid');
+      rejectedEntries.push(entry);
+    }
+    for (const address of parsedAddresses ?? []) {
+      if (addresses.includes(address)) {
+        problems.add('emailDuplicate');
+      } else if (addresses.length >= MAX_EMAIL_COUNT) {
+        problems.add('emailLimit');
+        rejectedEntries.push(address);
+      } else {
+        addresses.push(address);
+      }
+    }
+  }
+
+  const problemsBySeverity: EmailProblem[] = [
+    'emailInvalid',
+    'emailLimit',
+    'emailDuplicate',
+  ];
+  return {
+    value: { addresses, pendingText: rejectedEntries.join(', ') },
+    problem: problemsBySeverity.find(problem => problems.has(problem)) ?? null,
+  };
+}
+
+export function toEmailInput(addresses: readonly string[] = []): EmailInput {
+  return { addresses: [...addresses], pendingText: '' };
+}
