@@ -1,0 +1,150 @@
+import {
+  fromDayNumber,
+  type DateRange,
+} from '../../../shared/domain/calendarDate';
+import { getVisibleDays, type ScrollPosition } from './coordinates';
+import {
+  clamp,
+  containsDay,
+  countDays,
+  MAX_DAY,
+  MIN_DAY,
+  toDaySpan,
+  type DaySpan,
+} from './daySpan';
+import type { GanttMetrics } from './metrics';
+import type { GanttRow } from './rows';
+
+const SCROLL_MARGIN_DAYS = 45;
+
+/** The gap in points between the timeline's left edge and a start date scrolled to it. */
+const START_INSET = 12;
+
+/** The fraction of the timeline's width that lies before today. */
+const TODAY_POSITION_RATIO = 0.35;
+
+export interface ScrollBounds {
+  minCenterDay: number;
+  maxCenterDay: number;
+  maxTopRow: number;
+}
+
+/** The project's dates. The span of its items stands in for a missing one. */
+export function calculateProjectSpan(
+  project: DateRange,
+  itemSpan: DaySpan,
+): DaySpan {
+  const { startDay, endDay } = toDaySpan(project) ?? itemSpan;
+  return {
+    startDay: project.startDate
+      ? startDay
+      : Math.min(startDay, itemSpan.startDay),
+    endDay: project.dueDate ? endDay : Math.max(endDay, itemSpan.endDay),
+  };
+}
+
+/** The day bounds do not depend on the zoom, so a zoom change never moves the centre. */
+export function calculateScrollBounds(
+  spans: readonly DaySpan[],
+  rowCount: number,
+  metrics: GanttMetrics,
+): ScrollBounds {
+  const startDay = Math.min(...spans.map(span => span.startDay));
+  const endDay = Math.max(...spans.map(span => span.endDay));
+  return {
+    minCenterDay: Math.max(startDay - SCROLL_MARGIN_DAYS, MIN_DAY),
+    maxCenterDay: Math.min(endDay + SCROLL_MARGIN_DAYS, MAX_DAY) + 1,
+    maxTopRow: Math.max(
+      rowCount - metrics.timelineHeight / metrics.rowHeight,
+      0,
+    ),
+  };
+}
+
+export function clampPosition(
+  { centerDay, topRow }: ScrollPosition,
+  bounds: ScrollBounds,
+): ScrollPosition {
+  'worklet';
+  return {
+    centerDay: clamp(centerDay, bounds.minCenterDay, bounds.maxCenterDay),
+    topRow: clamp(topRow, 0, bounds.maxTopRow),
+  };
+}
+
+function getCenterDayStartingAt(day: number, metrics: GanttMetrics): number {
+  return day + (metrics.timelineWidth / 2 - START_INSET) / metrics.dayWidth;
+}
+
+/** Centres a bar that fits in the timeline, and shows the start of a longer one. */
+export function getCenterDayForBar(
+  span: DaySpan,
+  metrics: GanttMetrics,
+): number {
+  return Math.min(
+    span.startDay + countDays(span) / 2,
+    getCenterDayStartingAt(span.startDay, metrics),
+  );
+}
+
+/** Shows today left of the centre, without empty days before a running project. */
+export function getCenterDayForToday(
+  todayDay: number,
+  projectSpan: DaySpan,
+  metrics: GanttMetrics,
+): number {
+  const visibleDayCount = metrics.timelineWidth / metrics.dayWidth;
+  const centerDay =
+    todayDay + 0.5 + (0.5 - TODAY_POSITION_RATIO) * visibleDayCount;
+  return todayDay < projectSpan.startDay
+    ? centerDay
+    : Math.max(
+        centerDay,
+        getCenterDayStartingAt(projectSpan.startDay, metrics),
+      );
+}
+
+export function getOpeningCenterDay(
+  todayDay: number,
+  projectSpan: DaySpan,
+  metrics: GanttMetrics,
+): number {
+  return containsDay(projectSpan, todayDay)
+    ? getCenterDayForToday(todayDay, projectSpan, metrics)
+    : getCenterDayStartingAt(projectSpan.startDay, metrics);
+}
+
+/**
+ * Keeps `position` if it shows a bar. Otherwise it moves vertically to the first
+ * row with a bar on the visible days, so a long plan does not show an empty grid.
+ */
+export function moveToRowsWithBars(
+  position: ScrollPosition,
+  rows: readonly GanttRow[],
+  metrics: GanttMetrics,
+): ScrollPosition {
+  const visibleDays = getVisibleDays(position.centerDay, metrics);
+  const firstVisibleDate = fromDayNumber(visibleDays.startDay);
+  const lastVisibleDate = fromDayNumber(visibleDays.endDay);
+
+  // Compares the date strings, because this can visit every row.
+  function hasVisibleBar(row: GanttRow): boolean {
+    if (row.kind === 'heading') {
+      return false;
+    }
+    const firstDate = row.record.startDate ?? row.record.dueDate;
+    return (
+      firstDate !== null &&
+      firstDate <= lastVisibleDate &&
+      (row.record.dueDate ?? firstDate) >= firstVisibleDate
+    );
+  }
+
+  const bottomRow =
+    position.topRow + metrics.timelineHeight / metrics.rowHeight;
+  if (rows.slice(Math.ceil(position.topRow), bottomRow).some(hasVisibleBar)) {
+    return position;
+  }
+  const rowIndex = rows.findIndex(hasVisibleBar);
+  return rowIndex === -1 ? position : { ...position, topRow: rowIndex };
+}
