@@ -12,6 +12,7 @@ export type EmailProblem = 'emailInvalid' | 'emailLimit' | 'emailDuplicate';
 const MAX_ADDRESS_LENGTH = 254;
 const ADDRESS_PATTERN =
   /^[^\s\0@,;:<>()"]+@[^\s\0@,;:<>()".]+(\.[^\s\0@,;:<>()".]+)+$/;
+const QUOTED_NAME_PATTERN = /["“„][^"“”]*["“”]/g;
 // An entry ends at a comma, semicolon or line break outside double quotes.
 const ENTRY_PATTERN = /(?:["“„][^"“”\n\r]*["“”]|[^,;\n\r])+/g;
 // Contact apps wrap copied addresses in zero-width and direction marks.
@@ -32,13 +33,23 @@ function normalizeAddress(text: string): string {
     .replace(/^mailto:/, '');
 }
 
-/** Returns the addresses in `entry`, or null if any part of it is not an address. */
+/** Drops the display name around each `<address>`, and keeps any bare address beside it. */
+function findAddressCandidates(entry: string): string[] {
+  if (!entry.includes('<')) {
+    return entry.split(/\s+/);
+  }
+  return entry
+    .replace(QUOTED_NAME_PATTERN, ' ')
+    .split(/[\s<>]+/)
+    .filter(word => word.includes('@'));
+}
+
+/** Returns the addresses in `entry`, or null if it has none or an invalid one. */
 function parseEntry(entry: string): string[] | null {
-  const bracketedTexts = entry.match(/<[^<>]*>/g);
-  const addresses = (
-    bracketedTexts?.map(text => text.slice(1, -1)) ?? entry.split(/\s+/)
-  ).map(normalizeAddress);
-  return addresses.every(isEmailAddress) ? addresses : null;
+  const addresses = findAddressCandidates(entry).map(normalizeAddress);
+  return addresses.length > 0 && addresses.every(isEmailAddress)
+    ? [...new Set(addresses)]
+    : null;
 }
 
 function splitEntries(text: string): string[] {

@@ -102,7 +102,7 @@ export interface TaskReader extends RecordReader<Task> {
 }
 
 export interface DraftReader {
-  findByRecordId(recordId: string): Promise<Draft | null>;
+  findValues(recordId: string): Promise<Draft['values'] | null>;
   /** Newest first. */
   listSummaries(): Promise<DraftSummary[]>;
 }

@@ -1,52 +1,43 @@
-import type { Draft, DraftSummary, DraftTarget } from '../../domain/draft';
+import type { DraftSummary, DraftTarget } from '../../domain/draft';
+import { MAX_TITLE_LENGTH } from '../../domain/limits';
+import { buildExcerpt } from '../../domain/text';
 import type { Transaction } from '../../ports/repository';
-import {
-  createRecordTable,
-  type TableMapping,
-  type WithJsonText,
-} from './recordTable';
+import { deleteRows, saveRows } from './batchWrites';
+import type { WithJsonText } from './recordTable';
 import type { SqlDriver } from './sqlDriver';
 
-type DraftSummaryRow = WithJsonText<DraftSummary, 'target'>;
-
-const SUMMARY_COLUMNS = 'target, title, updated_at AS updatedAt';
-
-function parseSummaryRow(row: DraftSummaryRow): DraftSummary {
-  return { ...row, target: JSON.parse(row.target) as DraftTarget };
-}
-
-const draftMapping: TableMapping<
-  Draft,
-  DraftSummaryRow & { formValues: string }
-> = {
-  tableName: 'drafts',
-  selectedColumns: `${SUMMARY_COLUMNS}, form_values AS formValues`,
-  fromRow: ({ formValues, ...row }) => ({
-    ...parseSummaryRow(row),
-    values: JSON.parse(formValues) as object,
-  }),
-  toRow: ({ target, title, updatedAt, values }) => ({
-    id: target.recordId,
-    project_id: 'projectId' in target ? target.projectId : null,
-    target: JSON.stringify(target),
-    title,
-    updated_at: updatedAt,
-    form_values: JSON.stringify(values),
-  }),
-};
-
 export function createDraftTable(driver: SqlDriver): Transaction['drafts'] {
-  const { operations } = createRecordTable(driver, draftMapping);
   return {
-    findByRecordId: recordId => operations.findById(recordId),
-    save: draft => operations.save([draft]),
-    deleteByRecordId: recordId => operations.deleteByIds([recordId]),
+    async findValues(recordId) {
+      const [row] = await driver.execute<{ formValues: string }>(
+        'SELECT form_values AS formValues FROM drafts WHERE id = ?',
+        [recordId],
+      );
+      return row ? (JSON.parse(row.formValues) as object) : null;
+    },
 
     async listSummaries() {
-      const rows = await driver.execute<DraftSummaryRow>(
-        `SELECT ${SUMMARY_COLUMNS} FROM drafts ORDER BY updated_at DESC`,
+      const rows = await driver.execute<WithJsonText<DraftSummary, 'target'>>(
+        'SELECT target, title, updated_at AS updatedAt FROM drafts ORDER BY updated_at DESC',
       );
-      return rows.map(parseSummaryRow);
+      return rows.map(row => ({
+        ...row,
+        target: JSON.parse(row.target) as DraftTarget,
+      }));
     },
+
+    save: ({ target, title, updatedAt, values }) =>
+      saveRows(driver, 'drafts', [
+        {
+          id: target.recordId,
+          project_id: 'projectId' in target ? target.projectId : null,
+          target: JSON.stringify(target),
+          title: buildExcerpt(title, MAX_TITLE_LENGTH),
+          updated_at: updatedAt,
+          form_values: JSON.stringify(values),
+        },
+      ]),
+
+    deleteByRecordId: recordId => deleteRows(driver, 'drafts', [recordId]),
   };
 }

@@ -2,6 +2,8 @@ import type { RecordReader, RecordWriter } from '../../ports/repository';
 import { deleteRows, saveRows, type SqlRow } from './batchWrites';
 import type { SqlDriver, SqlValue } from './sqlDriver';
 
+const LIST_PAGE_SIZE = 500;
+
 /** The row type of a record whose `JsonKey` properties are stored as JSON text. */
 export type WithJsonText<Entity, JsonKey extends keyof Entity> = Omit<
   Entity,
@@ -38,7 +40,7 @@ export async function selectNumber(
 }
 
 /** Returns the operations that all record tables share. */
-export function createRecordTable<Entity, Row>(
+export function createRecordTable<Entity extends { id: string }, Row>(
   driver: SqlDriver,
   mapping: TableMapping<Entity, Row>,
 ) {
@@ -57,9 +59,23 @@ export function createRecordTable<Entity, Row>(
     return record ?? null;
   }
 
+  // Android runs a query again from its first row for each 2 MB of its result.
+  async function listAll() {
+    const records: Entity[] = [];
+    let page: Entity[];
+    do {
+      page = await selectMany('WHERE id > ? ORDER BY id LIMIT ?', [
+        records.at(-1)?.id ?? '',
+        LIST_PAGE_SIZE,
+      ]);
+      records.push(...page);
+    } while (page.length === LIST_PAGE_SIZE);
+    return records;
+  }
+
   const operations: RecordReader<Entity> & RecordWriter<Entity> = {
     findById: id => selectOne('WHERE id = ?', [id]),
-    listAll: () => selectMany('ORDER BY id'),
+    listAll,
     count: () =>
       selectNumber(driver, `SELECT count(*) AS value FROM ${tableName}`),
     save: records =>

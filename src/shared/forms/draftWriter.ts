@@ -1,0 +1,75 @@
+import type { DraftTarget } from '../domain/draft';
+import type { WriteContext } from '../ports/useCase';
+import type { UseCaseRunner } from '../query/useWrite';
+
+const WRITE_DELAY_MS = 500;
+
+export interface DraftContent {
+  title: string;
+  values: object;
+}
+
+export type DraftWriter = ReturnType<typeof createDraftWriter>;
+
+/** Keeps the stored draft of one form in step with its values. */
+export function createDraftWriter(
+  target: DraftTarget,
+  runUseCase: UseCaseRunner,
+) {
+  // Undefined: nothing to write. Null: the form is unchanged, so remove the draft.
+  let pendingContent: DraftContent | null | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isPaused = false;
+
+  function storeDraft(
+    { transaction, now }: WriteContext,
+    content: DraftContent | null,
+  ) {
+    return content === null
+      ? transaction.drafts.deleteByRecordId(target.recordId)
+      : transaction.drafts.save({ ...content, target, updatedAt: now });
+  }
+
+  function flush() {
+    clearTimeout(timer);
+    timer = undefined;
+    const content = pendingContent;
+    if (isPaused || content === undefined) {
+      return;
+    }
+    pendingContent = undefined;
+    // The form still holds the values, so a failure is retried at the next flush.
+    runUseCase(storeDraft, content).catch(() => {
+      if (pendingContent === undefined) {
+        pendingContent = content;
+      }
+    });
+  }
+
+  return {
+    flush,
+
+    /** The delay runs from the first unwritten change, so steady typing cannot postpone it. */
+    schedule(content: DraftContent | null) {
+      pendingContent = content;
+      timer ??= setTimeout(flush, WRITE_DELAY_MS);
+    },
+
+    /** Stops all writes, so that none can recreate the draft that Save removes. */
+    pause() {
+      isPaused = true;
+    },
+
+    resume() {
+      isPaused = false;
+      flush();
+    },
+
+    discard() {
+      pendingContent = null;
+      isPaused = false;
+      flush();
+      isPaused = true;
+    },
+  };
+}

@@ -1,0 +1,11 @@
+export { DateRangeField } from './DateRangeField';
+export { DiscardGuard } from './DiscardGuard';
+export { EmailField } from './EmailField';
+export { Field, InputFrame } from './Field';
+export { FormScreen } from './FormScreen';
+export { FormSheet } from './FormSheet';
+export { SaveButton } from './SaveButton';
+export { SelectInput } from './SelectInput';
+export { TextField } from './TextField';
+export { useFormSource, type FormSource } from './useFormSource';
+export { useRecordForm, type RecordForm } from './useRecordForm';

@@ -1,0 +1,2 @@
+export type { DateFormatter } from './dateFormatter';
+export { LocaleProvider, useDateFormatter } from './LocaleProvider';

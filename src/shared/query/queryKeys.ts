@@ -1,0 +1,22 @@
+import type { CalendarDate } from '../domain/calendarDate';
+import type { ProjectStatus } from '../domain/entities';
+import type { IdeaFilter } from '../ports/repository';
+
+export const queryKeys = {
+  categories: () => ['categories'],
+  categoryIdeaCounts: () => ['categoryIdeaCounts'],
+  ideaCount: () => ['ideaCount'],
+  ideaPages: (filter: IdeaFilter) => ['ideaPages', filter],
+  ideaDetail: (ideaId: string) => ['ideaDetail', ideaId],
+  projectCount: () => ['projectCount'],
+  projectSummaries: (status: ProjectStatus, today: CalendarDate) => [
+    'projectSummaries',
+    status,
+    today,
+  ],
+  plan: (projectId: string) => ['plan', projectId],
+  recordCounts: () => ['recordCounts'],
+  formSource: (formId: string) => ['formSource', formId],
+  usedEmailAddresses: () => ['usedEmailAddresses'],
+  drafts: () => ['drafts'],
+};

@@ -1,0 +1,66 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { invertPlanChange, type PlanChange } from '../domain/planChange';
+import type { UseCase } from '../ports/useCase';
+import { showToast } from '../ui';
+import { patchCachedPlan, refreshAfterPlanChange } from './planCache';
+import { queryKeys } from './queryKeys';
+import { useWrite } from './useWrite';
+import { writePlanChange } from './writePlanChange';
+
+interface PlanWriteOptions<Input> {
+  isErrorInline?: boolean;
+  /** The change to show before the write has finished. A failure reverts it. */
+  predictChange?: (input: Input) => PlanChange;
+  /** With this option, a successful write shows the message with Undo. */
+  buildUndoMessage?: (change: PlanChange, input: Input) => string;
+}
+
+/** `useWrite` for a use case that changes rows of one plan through `writePlanChange`. */
+export function usePlanWrite<Input>(
+  useCase: UseCase<Input, PlanChange>,
+  {
+    isErrorInline,
+    predictChange,
+    buildUndoMessage,
+  }: PlanWriteOptions<Input> = {},
+) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const undoWrite = useWrite(writePlanChange, {
+    refreshQueries: refreshAfterPlanChange,
+  });
+
+  function applyPrediction(change: PlanChange) {
+    patchCachedPlan(queryClient, change);
+    return () => {
+      patchCachedPlan(queryClient, invertPlanChange(change));
+      // `change.before` can itself be the prediction of another failed write.
+      void queryClient.invalidateQueries({
+        queryKey: queryKeys.plan(change.projectId),
+      });
+    };
+  }
+
+  function offerUndo(message: string, change: PlanChange) {
+    showToast(message, {
+      label: t('common.undo'),
+      onPress: () => {
+        undoWrite.mutate(invertPlanChange(change));
+      },
+    });
+  }
+
+  return useWrite(useCase, {
+    isErrorInline,
+    applyOptimistically:
+      predictChange && (input => applyPrediction(predictChange(input))),
+    refreshQueries: async (_queryClient, change, input) => {
+      await refreshAfterPlanChange(queryClient, change);
+      // A write that was queued behind this one has already superseded its Undo.
+      if (buildUndoMessage && queryClient.isMutating() === 1) {
+        offerUndo(buildUndoMessage(change, input), change);
+      }
+    },
+  });
+}

@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { ScreenScrollView } from './Screen';
+import { SPACING } from './theme/tokens';
+
+interface EmptyStateProps extends PropsWithChildren {
+  illustration: ReactNode;
+  title: string;
+  message: string;
+}
+
+/** Fills the rest of a screen. Its children are the next actions. */
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+}: EmptyStateProps) {
+  return (
+    <ScreenScrollView contentContainerStyle={styles.content}>
+      {illustration}
+      <View style={styles.column}>
+        <AppText role="heading" variant="heading" style={styles.text}>
+          {title}
+        </AppText>
+        <AppText color="textMuted" style={[styles.text, styles.message]}>
+          {message}
+        </AppText>
+        {children}
+      </View>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.screen,
+  },
+  column: { width: '100%', maxWidth: 320, gap: SPACING.gap },
+  text: { textAlign: 'center' },
+  message: { marginBottom: SPACING.gap },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AnimatedCircularProgress,
+  CircularProgress,
+} from 'react-native-circular-progress';
+import { AppText } from './AppText';
+import { useTheme } from './theme/ThemeProvider';
+import { useMotionDuration } from './theme/useLayout';
+
+interface ProgressRingProps {
+  /** Null when there is nothing to count. */
+  percent: number | null;
+  size?: number;
+  /** Leave it off in a recycled list cell, which would animate between records. */
+  isAnimated?: boolean;
+}
+
+export function ProgressRing({
+  percent,
+  size = 52,
+  isAnimated = false,
+}: ProgressRingProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const duration = useMotionDuration();
+  const ringProps = {
+    size,
+    width: 5,
+    fill: percent ?? 0,
+    rotation: 0,
+    lineCap: 'round',
+    tintColor: colors.primaryText,
+    backgroundColor: colors.border,
+  } as const;
+  return (
+    <View style={{ width: size, height: size }}>
+      {isAnimated ? (
+        <AnimatedCircularProgress
+          {...ringProps}
+          prefill={ringProps.fill}
+          duration={duration}
+        />
+      ) : (
+        <CircularProgress {...ringProps} />
+      )}
+      <View style={[StyleSheet.absoluteFill, styles.label]}>
+        <AppText variant="caption" weight="bold" maxFontSizeMultiplier={1}>
+          {percent === null ? '—' : t('common.percent', { percent })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { COMPACT_FONT_SCALE, SPACING } from './theme/tokens';
+import { useContentMargin } from './theme/useLayout';
+
+// Aligns the icons, rather than their touch targets, with the content below.
+const ICON_INSET = 12;
+
+interface ScreenHeaderProps extends PropsWithChildren {
+  title?: string;
+  isFullWidth?: boolean;
+}
+
+/** The bar of a pushed screen: Back, the title, and its children as actions. */
+export function ScreenHeader({
+  title,
+  isFullWidth = false,
+  children,
+}: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const contentMargin = useContentMargin();
+  const margin = isFullWidth ? SPACING.screen : contentMargin;
+  return (
+    <View style={[styles.bar, { paddingHorizontal: margin - ICON_INSET }]}>
+      <IconButton
+        icon={ChevronLeft}
+        size={26}
+        label={t('common.back')}
+        onPress={() => {
+          navigation.goBack();
+        }}
+      />
+      <View style={styles.title}>
+        {title !== undefined && (
+          <AppText
+            role="heading"
+            weight="semibold"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface TabHeaderProps {
+  title: string;
+  subtitle?: string;
+}
+
+export function TabHeader({ title, subtitle }: TabHeaderProps) {
+  const paddingHorizontal = useContentMargin();
+  return (
+    <View style={[styles.tabHeader, { paddingHorizontal }]}>
+      <AppText role="heading" variant="tabTitle">
+        {title}
+      </AppText>
+      {subtitle !== undefined && (
+        <AppText
+          variant="secondary"
+          color="textMuted"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 56 },
+  title: { flex: 1, paddingHorizontal: 8 },
+  tabHeader: { paddingTop: 12, paddingBottom: SPACING.gap },
+});
