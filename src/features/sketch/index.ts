@@ -1,0 +1,4 @@
+export { SketchHistoryButtons } from './components/SketchHistoryButtons';
+export { SketchPad } from './components/SketchPad';
+export { SketchView } from './components/SketchView';
+export { useSketchHistory } from './hooks/useSketchHistory';
