@@ -1,12 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import {
-  MAX_CALENDAR_DATE,
-  MIN_CALENDAR_DATE,
-  toCalendarDate,
-  toLocalNoon,
-} from '../../domain/calendarDate';
+import { toCalendarDate, toLocalNoon } from '../../domain/calendarDate';
 import type { DatePickerProps } from '../../ports/datePicker';
+import { getCalendarBounds } from './calendarBounds';
 
 /** Opens the system dialog. Its calendar follows the system language, not `languageTag`. */
 export function AndroidDatePicker({
@@ -20,8 +16,7 @@ export function AndroidDatePicker({
     DateTimePickerAndroid.open({
       mode: 'date',
       value: toLocalNoon(initialDate),
-      minimumDate: toLocalNoon(MIN_CALENDAR_DATE),
-      maximumDate: toLocalNoon(MAX_CALENDAR_DATE),
+      ...getCalendarBounds(),
       positiveButton: { label: confirmLabel },
       negativeButton: { label: cancelLabel },
       onValueChange: (_event, date) => onConfirm(toCalendarDate(date)),

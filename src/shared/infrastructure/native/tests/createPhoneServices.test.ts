@@ -1,0 +1,33 @@
+import { getCountry, getLocales } from 'react-native-localize';
+import { createPhoneServices } from '../createPhoneServices';
+import { installFakeAndroidSqliteModule } from './fakeAndroidSqliteModule';
+
+jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-localize', () => ({
+  getLocales: jest.fn(),
+  getCountry: jest.fn(),
+}));
+
+describe('createPhoneServices', () => {
+  it('opens and migrates jotline.db', async () => {
+    const { nativeModule } = await installFakeAndroidSqliteModule();
+
+    const repository = await createPhoneServices().openRepository();
+
+    expect(nativeModule.open.mock.lastCall[0].name).toBe('jotline.db');
+    expect(await repository.ideas.count()).toBe(0);
+  });
+
+  it('combines the first device language with the region setting', () => {
+    getLocales.mockReturnValue([
+      { languageCode: 'en', countryCode: 'US' },
+      { languageCode: 'de', countryCode: 'DE' },
+    ]);
+    getCountry.mockReturnValue('CH');
+
+    expect(createPhoneServices().locale.getDeviceLocale()).toEqual({
+      languageCode: 'en',
+      countryCode: 'CH',
+    });
+  });
+});
