@@ -1,0 +1,61 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter-Medium;
+  src: url('/fonts/Inter-Medium.ttf');
+}
+
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Inter-Bold;
+  src: url('/fonts/Inter-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* Without a layer of its own, an SVG is repainted whenever a sibling changes. */
+svg {
+  will-change: transform;
+}
+
+/* With `hidden`, focusing a row would scroll the viewport under its transforms. */
+[data-testid='gantt-viewport'] {
+  overflow: clip !important;
+}
+
+/* Text inputs draw their own focus border. */
+:is(input, textarea):not(.stand-in *) {
+  outline: none;
+}
+
+/* A phone's scroll indicators take no width. */
+* {
+  scrollbar-width: none;
+}
+
+/* react-native-safe-area-context reads the insets from this element's padding. */
+.phone-insets > [style*='safe-area-inset-top'] {
+  padding: 47px 0 34px !important;
+
+  @media (orientation: landscape) {
+    padding: 0 47px 21px !important;
+  }
+}
