@@ -13,8 +13,10 @@ const MAX_ADDRESS_LENGTH = 254;
 const ADDRESS_PATTERN =
   /^[^\s\0@,;:<>()"]+@[^\s\0@,;:<>()".]+(\.[^\s\0@,;:<>()".]+)+$/;
 const QUOTED_NAME_PATTERN = /["“„][^"“”]*["“”]/g;
-// An entry ends at a comma, semicolon or line break outside double quotes.
-const ENTRY_PATTERN = /(?:["“„][^"“”\n\r]*["“”]|[^,;\n\r])+/g;
+// An entry ends at a semicolon, line break or comma outside double quotes. The comma
+// in an unquoted `Last, First <address>`, as Outlook copies it, does not end it.
+const ENTRY_PATTERN =
+  /[^@<>,;"“„\n\r]+,[^@<>,;"“„\n\r]+<[^<>]*>|(?:["“„][^"“”\n\r]*["“”]|[^,;\n\r])+/g;
 // Contact apps wrap copied addresses in zero-width and direction marks.
 const FORMAT_CHARACTER_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 

@@ -9,6 +9,7 @@ import {
   type SheetController,
 } from '../ui';
 import { useDiscardQuestion } from './useDiscardQuestion';
+import { ScrollToFieldContext } from './useFieldFocus';
 import type { RecordForm, TitledValues } from './useRecordForm';
 
 interface FormSheetProps<
@@ -63,7 +64,7 @@ export function FormSheet<Values extends TitledValues>({
         />
       ) : (
         <FormProvider {...form.methods}>
-          {children}
+          <ScrollToFieldContext value={null}>{children}</ScrollToFieldContext>
           {form.hasSaveFailed && (
             <InlineMessage kind="banner" message={t('common.saveError')} />
           )}

@@ -5,7 +5,7 @@ import type { IdeaFilter } from '../ports/repository';
 export const queryKeys = {
   categories: () => ['categories'],
   categoryIdeaCounts: () => ['categoryIdeaCounts'],
-  ideaCount: () => ['ideaCount'],
+  ideaOverview: () => ['ideaOverview'],
   ideaPages: (filter: IdeaFilter) => ['ideaPages', filter],
   ideaDetail: (ideaId: string) => ['ideaDetail', ideaId],
   projectCount: () => ['projectCount'],

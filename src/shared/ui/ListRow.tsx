@@ -8,7 +8,7 @@ import { IconTile } from './IconTile';
 import { SPACING } from './theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ListRowProps extends Omit<TouchableProps, 'children'> {
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;

@@ -28,6 +28,7 @@ export {
   QueryFallback,
   QueryFallbackScreen,
 } from './QueryFallback';
+export { RadioRow } from './RadioRow';
 export { Screen, ScreenFooter, ScreenScrollView } from './Screen';
 export { ScreenHeader, TabHeader } from './ScreenHeader';
 export { SectionLabel } from './SectionLabel';

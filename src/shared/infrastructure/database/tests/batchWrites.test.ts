@@ -1,0 +1,81 @@
+import {
+  buildIdea,
+  buildProject,
+  buildTask,
+  saveRecords,
+} from '../../../../../test/factories';
+import { createFakeRepository } from '../../../../../test/fakes/fakeRepository';
+
+const project = buildProject();
+const tasks = Array.from({ length: 1200 }, (_, index) =>
+  buildTask({ projectId: project.id, title: `Task ${index}` }),
+);
+
+async function createRepositoryWithTasks() {
+  const repository = await createFakeRepository();
+  await saveRecords(repository, { projects: [project], tasks });
+  return repository;
+}
+
+describe('save', () => {
+  it('inserts more rows than one statement holds', async () => {
+    const repository = await createRepositoryWithTasks();
+
+    expect(await repository.tasks.listAll()).toEqual(tasks);
+  });
+
+  it('gives each updated row its own values', async () => {
+    const repository = await createRepositoryWithTasks();
+    const editedTasks = tasks.map(task => ({
+      ...task,
+      notes: `${task.title} notes`,
+    }));
+
+    await saveRecords(repository, { tasks: editedTasks });
+
+    expect(await repository.tasks.listAll()).toEqual(editedTasks);
+  });
+
+  it('binds at most 999 parameters in a statement', async () => {
+    const repository = await createRepositoryWithTasks();
+
+    await saveRecords(repository, { tasks });
+
+    const parameterCounts = repository.statementLog.map(
+      sql => sql.split('?').length - 1,
+    );
+    expect(Math.max(...parameterCounts)).toBeLessThanOrEqual(999);
+  });
+
+  it('keeps the tasks of an updated project', async () => {
+    const repository = await createRepositoryWithTasks();
+
+    await saveRecords(repository, {
+      projects: [{ ...project, title: 'Renamed' }],
+    });
+
+    expect(await repository.tasks.count()).toBe(1200);
+  });
+
+  it('stores SQL syntax in a title as text', async () => {
+    const repository = await createFakeRepository();
+    const idea = buildIdea({ title: "'); DROP TABLE ideas; -- ?" });
+
+    await saveRecords(repository, { ideas: [idea] });
+
+    expect(await repository.ideas.findById(idea.id)).toEqual(idea);
+  });
+});
+
+describe('deleteByIds', () => {
+  it('deletes more rows than one statement holds', async () => {
+    const repository = await createRepositoryWithTasks();
+    const deletedIds = tasks.slice(1).map(task => task.id);
+
+    await repository.runInTransaction(transaction =>
+      transaction.tasks.deleteByIds(deletedIds),
+    );
+
+    expect(await repository.tasks.listAll()).toEqual([tasks[0]]);
+  });
+});
