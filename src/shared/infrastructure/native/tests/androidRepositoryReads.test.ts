@@ -206,7 +206,7 @@ describe('milestone and task queries', () => {
 
 describe('draft and email address queries', () => {
   it('finds a draft', async () => {
-    expect(await repository.drafts.findByRecordId('draft-1')).toEqual(draft);
+    expect(await repository.drafts.findValues('draft-1')).toEqual(draft.values);
   });
 
   it('lists the draft summaries', async () => {
