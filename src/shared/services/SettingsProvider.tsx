@@ -1,4 +1,9 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import {
   DEFAULT_SETTINGS,
   GANTT_ZOOMS,
@@ -48,14 +53,16 @@ export function SettingsProvider({ children }: PropsWithChildren) {
     });
   }, [settingsStorage]);
 
+  const setSetting = useCallback<SettingsState['setSetting']>((key, value) => {
+    setSettings(current => current && { ...current, [key]: value });
+  }, []);
+
   if (settings === null) {
     return null;
   }
-  const state: SettingsState = {
-    settings,
-    setSetting: (key, value) => {
-      setSettings(current => current && { ...current, [key]: value });
-    },
-  };
-  return <SettingsContext value={state}>{children}</SettingsContext>;
+  return (
+    <SettingsContext value={{ settings, setSetting }}>
+      {children}
+    </SettingsContext>
+  );
 }

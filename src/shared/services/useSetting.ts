@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Settings } from '../domain/settings';
 import { showToast } from '../ui';
@@ -13,13 +14,16 @@ export function useSetting<Key extends keyof Settings>(
   const { settings, setSetting } = useSettingsState();
   const currentValue = settings[key];
 
-  function updateSetting(value: Settings[Key]) {
-    setSetting(key, value);
-    settingsStorage.setItem(key, value).catch(() => {
-      setSetting(key, currentValue);
-      showToast(t('common.saveError'));
-    });
-  }
+  const updateSetting = useCallback(
+    (value: Settings[Key]) => {
+      setSetting(key, value);
+      settingsStorage.setItem(key, value).catch(() => {
+        setSetting(key, currentValue);
+        showToast(t('common.saveError'));
+      });
+    },
+    [key, currentValue, setSetting, settingsStorage, t],
+  );
 
   return [currentValue, updateSetting];
 }
