@@ -11,6 +11,11 @@ const STATIC_DIRECTORIES = [
   path.dirname(require.resolve('sql.js')),
 ];
 
+// Metro's watcher throws when a directory disappears while it is being scanned.
+const OUTPUT_DIRECTORY_PATTERN = new RegExp(
+  `^${PROJECT_DIRECTORY.replace(/\W/g, '\\$&')}.(android|ios|build|coverage|screenshots|test-results)\\b`,
+);
+
 function resolveWebRequest(context, moduleName, platform) {
   return context.resolveRequest(
     { ...context, preferNativePlatform: false },
@@ -25,6 +30,7 @@ async function startServer({ port, isRelease }) {
     await Metro.loadConfig({ cwd: PROJECT_DIRECTORY }),
     {
       resolver: {
+        blockList: OUTPUT_DIRECTORY_PATTERN,
         platforms: ['web'],
         resolverMainFields: ['browser', 'module', 'main'],
         unstable_conditionNames: ['browser'],

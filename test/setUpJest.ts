@@ -13,6 +13,10 @@ jest.mock('react-native-safe-area-context', () => ({
   },
 }));
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default: jest.requireActual('./fakes/FakeModal').FakeModal,
+}));
+
 // react-native-modal reads the deprecated InteractionManager.
 const logWarning = console.warn;
 console.warn = (...values) => {

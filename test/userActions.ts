@@ -60,6 +60,22 @@ export async function pickDate(name: Name, date: string) {
   await typeText(DATE_PICKER_LABEL, date);
 }
 
+/** Chooses an option on the iOS picker wheel of the select input with `label`. */
+export async function selectOption(label: Name, optionLabel: string) {
+  fireEvent.press(await screen.findByLabelText(label));
+  const picker = screen.getByTestId('ios_picker');
+  const options: { label: string; value: string }[] = picker.props.items;
+  const newIndex = options.findIndex(option => option.label === optionLabel);
+  if (newIndex === -1) {
+    throw new Error(`Option not found: optionLabel=${optionLabel}`);
+  }
+  fireEvent(picker, 'change', {
+    nativeEvent: { newIndex, newValue: options[newIndex].value },
+  });
+  fireEvent.press(screen.getByTestId('done_button'));
+  await flushUpdates();
+}
+
 export async function changeAppState(status: AppStateStatus) {
   act(() => emitAppState(status));
   await flushUpdates();
