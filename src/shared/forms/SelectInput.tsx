@@ -57,7 +57,7 @@ export function SelectInput({
         fixAndroidTouchableBug
         pickerProps={{ accessibilityLabel: label }}
         touchableWrapperProps={{
-          role: 'combobox',
+          accessibilityRole: 'combobox',
           'aria-label': label,
           'aria-valuetext': selectedOption.label,
           activeOpacity: 0.6,
