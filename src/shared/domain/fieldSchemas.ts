@@ -26,7 +26,9 @@ function createTextSchema(
 ) {
   return string()
     .defined()
-    .transform(normalizeText)
+    .transform((value: unknown) =>
+      typeof value === 'string' ? normalizeText(value) : value,
+    )
     .test(
       'maxLength',
       'tooLong' satisfies ValidationCode,

@@ -1,3 +1,4 @@
+export { combineQueries } from './combineQueries';
 export { refreshAfterPlanChange } from './planCache';
 export { createQueryClient } from './queryClient';
 export { queryKeys } from './queryKeys';

@@ -16,6 +16,7 @@ export const queryKeys = {
   ],
   plan: (projectId: string) => ['plan', projectId],
   recordCounts: () => ['recordCounts'],
+  incomingBackup: (fileId: string) => ['incomingBackup', fileId],
   formSource: (formId: string) => ['formSource', formId],
   usedEmailAddresses: () => ['usedEmailAddresses'],
   drafts: () => ['drafts'],
