@@ -8,11 +8,12 @@ export const DAY_WIDTHS: Record<GanttZoom, number> = {
 };
 
 export const MIN_TARGET_SIZE = 44;
-export const LABEL_LINE_HEIGHT = 16;
+const LABEL_LINE_HEIGHT = 16;
 export const LABEL_LINE_COUNT = 2;
 
 /** Text on the time axis has a fixed width to fit in, so it grows less than row labels. */
-export const MAX_AXIS_FONT_SCALE = 1.4;
+export const MAX_AXIS_FONT_SCALE = 1.3;
+export const MAX_LABEL_FONT_SCALE = 2;
 
 const ROW_PADDING = 12;
 const HEADER_HEIGHT = 52;
@@ -36,7 +37,10 @@ export interface GanttMetrics {
 }
 
 export function calculateRowHeight(fontScale: number): number {
-  const textHeight = LABEL_LINE_COUNT * LABEL_LINE_HEIGHT * fontScale;
+  const textHeight =
+    LABEL_LINE_COUNT *
+    LABEL_LINE_HEIGHT *
+    Math.min(fontScale, MAX_LABEL_FONT_SCALE);
   return Math.max(MIN_TARGET_SIZE, Math.ceil(textHeight) + ROW_PADDING);
 }
 

@@ -92,6 +92,12 @@ export function getRowSpan(row: GanttRow): DaySpan | null {
   return row.kind === 'heading' ? null : toDaySpan(row.record);
 }
 
+export function withDates(item: GanttItem, dates: DateRange): GanttItem {
+  return item.kind === 'task'
+    ? { ...item, record: { ...item.record, ...dates } }
+    : { ...item, record: { ...item.record, ...dates } };
+}
+
 /** An item with exactly one date is drawn as a marker instead of a bar. */
 export function isMarker({ startDate, dueDate }: DateRange): boolean {
   return (startDate === null) !== (dueDate === null);

@@ -4,9 +4,18 @@ import {
   type CalendarDate,
   type DateRange,
 } from '../../../shared/domain/calendarDate';
-import { intersectSpans, type DaySpan } from './daySpan';
+import type { GanttZoom } from '../../../shared/domain/settings';
+import { containsDay, intersectSpans, type DaySpan } from './daySpan';
 
 export type TimeUnit = 'day' | 'week' | 'month' | 'year';
+
+/** The mounted days, with all that is needed to draw them. */
+export interface TimeAxis extends DaySpan {
+  originDay: number;
+  todayDay: number;
+  dayWidth: number;
+  zoom: GanttZoom;
+}
 
 /** Weekdays count from 0 for Sunday, as in date-fns. */
 const THURSDAY = 4;
@@ -83,4 +92,11 @@ export function listSpansOutsideProject(
     startDate && { startDay: -Infinity, endDay: toDayNumber(startDate) - 1 },
     dueDate && { startDay: toDayNumber(dueDate) + 1, endDay: Infinity },
   ].flatMap(span => (span && intersectSpans(span, days)) ?? []);
+}
+
+/** Returns the middle of today's column, or null when today is not mounted. */
+export function getTodayX(axis: TimeAxis): number | null {
+  return containsDay(axis, axis.todayDay)
+    ? (axis.todayDay + 0.5 - axis.originDay) * axis.dayWidth
+    : null;
 }

@@ -1,1 +1,41 @@
-export const gantt = {} as const;
+export const gantt = {
+  zoom: { label: 'Zoom', day: 'Day', week: 'Week', month: 'Month' },
+  hint: { idle: 'Hold a bar to move it', selected: 'Drag the bar or its ends' },
+  withoutMilestone: 'Without milestone',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  row: {
+    milestone: 'Milestone',
+    task: 'Task',
+    open: 'Open',
+    done: 'Done',
+    noDates: 'No dates',
+    progress: 'Tasks done: {{doneCount}} of {{taskCount}}',
+  },
+  actions: {
+    nextPage: 'Show the next rows',
+    previousPage: 'Show the previous rows',
+    moveEarlier: 'Move one day earlier',
+    moveLater: 'Move one day later',
+    startEarlier: 'Start one day earlier',
+    startLater: 'Start one day later',
+    dueEarlier: 'Due one day earlier',
+    dueLater: 'Due one day later',
+  },
+  undoMessage: {
+    move: '“{{title}}” moved to {{dates}}',
+    start: '“{{title}}” now starts on {{start}}',
+    due: '“{{title}}” is now due on {{due}}',
+  },
+  unscheduled: { title: 'Unscheduled', setDates: 'Set dates' },
+  noItems: {
+    title: 'Nothing planned yet',
+    message: 'Add a task or a milestone with dates to see it on the timeline.',
+    addTask: 'Add task',
+    addMilestone: 'Add milestone',
+  },
+  noDates: {
+    title: 'No dates yet',
+    message: 'Give a task or a milestone a date to see it on the timeline.',
+  },
+} as const;

@@ -1,1 +1,45 @@
-export const gantt = {};
+export const gantt = {
+  zoom: { label: 'Zoom', day: 'Día', week: 'Semana', month: 'Mes' },
+  hint: {
+    idle: 'Mantén pulsado para mover',
+    selected: 'Arrastra la barra o un borde',
+  },
+  withoutMilestone: 'Sin hito',
+  dayCount_one: '{{count}} día',
+  dayCount_many: '{{count}} de días',
+  dayCount_other: '{{count}} días',
+  row: {
+    milestone: 'Hito',
+    task: 'Tarea',
+    open: 'Pendiente',
+    done: 'Hecho',
+    noDates: 'Sin fechas',
+    progress: 'Tareas hechas: {{doneCount}} de {{taskCount}}',
+  },
+  actions: {
+    nextPage: 'Mostrar las filas siguientes',
+    previousPage: 'Mostrar las filas anteriores',
+    moveEarlier: 'Adelantar un día',
+    moveLater: 'Aplazar un día',
+    startEarlier: 'Adelantar el inicio un día',
+    startLater: 'Aplazar el inicio un día',
+    dueEarlier: 'Adelantar el vencimiento un día',
+    dueLater: 'Aplazar el vencimiento un día',
+  },
+  undoMessage: {
+    move: '«{{title}}» pasa al {{dates}}',
+    start: '«{{title}}» empieza ahora el {{start}}',
+    due: '«{{title}}» vence ahora el {{due}}',
+  },
+  unscheduled: { title: 'Sin programar', setDates: 'Programar' },
+  noItems: {
+    title: 'Aún no hay nada planificado',
+    message: 'Añade tareas o hitos con fechas para verlos en el cronograma.',
+    addTask: 'Añadir tarea',
+    addMilestone: 'Añadir hito',
+  },
+  noDates: {
+    title: 'Aún no hay fechas',
+    message: 'Pon fecha a tus tareas o hitos para verlos en el cronograma.',
+  },
+};

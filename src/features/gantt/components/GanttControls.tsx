@@ -1,0 +1,70 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GANTT_ZOOMS, type GanttZoom } from '../../../shared/domain/settings';
+import {
+  Button,
+  ScreenHeader,
+  SegmentedControl,
+  SPACING,
+} from '../../../shared/ui';
+
+const ZOOM_LABEL_KEYS = {
+  day: 'gantt.zoom.day',
+  week: 'gantt.zoom.week',
+  month: 'gantt.zoom.month',
+} as const;
+
+/** From this window width the zoom control fits in the header, which leaves more rows visible. */
+const MIN_SINGLE_ROW_WIDTH = 600;
+
+interface GanttControlsProps {
+  title: string;
+  zoom: GanttZoom;
+  onZoomChange: (zoom: GanttZoom) => void;
+  onTodayPress: () => void;
+}
+
+export const GanttControls = memo(function GanttControls({
+  title,
+  zoom,
+  onZoomChange,
+  onTodayPress,
+}: GanttControlsProps) {
+  const { t } = useTranslation();
+  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH;
+
+  const zoomControl = (
+    <View style={isSingleRow ? styles.headerZoom : styles.zoomRow}>
+      <SegmentedControl
+        label={t('gantt.zoom.label')}
+        options={GANTT_ZOOMS.map(value => ({
+          value,
+          label: t(ZOOM_LABEL_KEYS[value]),
+        }))}
+        value={zoom}
+        onChange={onZoomChange}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <ScreenHeader title={title} isFullWidth>
+        {isSingleRow && zoomControl}
+        <Button
+          variant="link"
+          isCompact
+          label={t('common.dates.today')}
+          onPress={onTodayPress}
+        />
+      </ScreenHeader>
+      {!isSingleRow && zoomControl}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  headerZoom: { width: 280, marginHorizontal: 8 },
+  zoomRow: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.gap },
+});

@@ -1,0 +1,1 @@
+export { GanttScreen } from './screens/GanttScreen';
