@@ -1,0 +1,33 @@
+/** Receives the finished fraction of the work, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+export type BatchRunner = <Item>(
+  items: readonly Item[],
+  processBatch: (batch: Item[]) => Promise<void> | void,
+) => Promise<void>;
+
+const BATCH_SIZE = 250;
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
+/**
+ * Returns a function that processes lists in batches and lets the UI render after
+ * each batch. `totalItemCount` is the combined length of all lists to come.
+ */
+export function createBatchRunner(
+  totalItemCount: number,
+  onProgress: ProgressListener,
+): BatchRunner {
+  let processedItemCount = 0;
+  return async (items, processBatch) => {
+    for (let index = 0; index < items.length; index += BATCH_SIZE) {
+      const batch = items.slice(index, index + BATCH_SIZE);
+      await processBatch(batch);
+      processedItemCount += batch.length;
+      onProgress(processedItemCount / totalItemCount);
+      await yieldToEventLoop();
+    }
+  };
+}
