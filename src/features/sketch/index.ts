@@ -1,4 +1,7 @@
 export { SketchHistoryButtons } from './components/SketchHistoryButtons';
 export { SketchPad } from './components/SketchPad';
 export { SketchView } from './components/SketchView';
-export { useSketchHistory } from './hooks/useSketchHistory';
+export {
+  useSketchHistory,
+  type SketchHistoryController,
+} from './hooks/useSketchHistory';
