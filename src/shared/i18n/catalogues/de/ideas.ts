@@ -1,1 +1,68 @@
-export const ideas = {};
+export const ideas = {
+  newNote: 'Neue Notiz',
+  newSketch: 'Neue Skizze',
+  kinds: {
+    note: 'Notiz',
+    sketch: 'Skizze',
+  },
+  statuses: {
+    idea: 'Idee',
+    converted: 'Projekt',
+  },
+  newIdea: {
+    title: 'Neue Idee',
+    noteHint: 'Schreib sie auf',
+    sketchHint: 'Zeichne sie von Hand',
+  },
+  search: {
+    label: 'Ideen suchen',
+    clear: 'Suche löschen',
+  },
+  filter: {
+    label: 'Nach Kategorie filtern',
+    all: 'Alle',
+    showAll: 'Alle Ideen anzeigen',
+    manage: 'Verwalten',
+    manageLabel: 'Kategorien verwalten',
+  },
+  empty: {
+    title: 'Noch keine Ideen',
+    message:
+      'Schreib sie auf oder zeichne sie. Aus den guten können später Projekte werden.',
+  },
+  noResults: {
+    title: 'Keine Treffer',
+    message: 'Prüf die Schreibweise oder versuch es mit weniger Wörtern.',
+    categoryMessage: 'In dieser Kategorie passt nichts zu deiner Suche.',
+    searchAll: 'In allen Ideen suchen',
+  },
+  emptyCategory: {
+    title: 'Hier gibt es keine Ideen',
+    message: 'Tipp auf +, um die erste Idee in dieser Kategorie anzulegen.',
+    uncategorisedMessage: 'Jede Idee hat eine Kategorie.',
+  },
+  editor: {
+    editNote: 'Notiz bearbeiten',
+    bodyPlaceholder: 'Worum geht’s?',
+  },
+  detail: {
+    changeCategory: '{{name}}, Kategorie ändern',
+    sketch: 'Skizze: {{title}}',
+    created: 'Erstellt',
+    edited: 'Bearbeitet',
+    convert: 'In Projekt umwandeln',
+    openProject: 'Verknüpftes Projekt öffnen',
+  },
+  delete: {
+    title: '„{{title}}“ löschen?',
+    message: 'Das lässt sich nicht rückgängig machen.',
+    convertedMessage:
+      'Das Projekt bleibt erhalten und behält die Idee so, wie sie bei der Umwandlung war.',
+    confirm: 'Idee löschen',
+  },
+  share: {
+    category: 'Kategorie: {{name}}',
+    responsible: 'Verantwortlich: {{addresses}}',
+    sketchNotice: 'Diese Idee enthält eine Skizze.',
+  },
+};

@@ -1,0 +1,62 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWrite } from '../../../shared/query';
+import { AppText, Badge, Touchable, useSheet } from '../../../shared/ui';
+import { CategoryPickerSheet } from '../../categories';
+import { changeIdeaCategory } from '../application/changeIdeaCategory';
+import type { IdeaDetail } from '../hooks/useIdeaDetail';
+import { StatusBadge } from './StatusBadge';
+
+/** The title, the status, and the category chip that changes the category in place. */
+export function IdeaHeading({ idea, category }: IdeaDetail) {
+  const { t } = useTranslation();
+  const categorySheet = useSheet();
+  const categoryChange = useWrite(changeIdeaCategory);
+  const categoryName = category?.name ?? t('categories.uncategorised');
+
+  return (
+    <View style={styles.heading}>
+      <AppText selectable role="heading" variant="heading">
+        {idea.title}
+      </AppText>
+      <View style={styles.badges}>
+        <Touchable
+          aria-label={t('ideas.detail.changeCategory', { name: categoryName })}
+          onPress={categorySheet.open}
+          style={styles.categoryButton}
+        >
+          <Badge
+            label={categoryName}
+            dotColor={category?.color}
+            trailingIcon={ChevronDown}
+          />
+        </Touchable>
+        <StatusBadge status={idea.status} />
+      </View>
+      <CategoryPickerSheet
+        controller={categorySheet}
+        categoryId={idea.categoryId}
+        onChange={categoryId => {
+          categoryChange.mutate({ ideaId: idea.id, categoryId });
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chip's touch target is taller than the chip, and supplies part of the gap.
+  heading: { marginBottom: -8 },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  categoryButton: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: 8,
+  },
+});

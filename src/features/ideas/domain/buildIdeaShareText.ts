@@ -1,0 +1,34 @@
+import type { TFunction } from 'i18next';
+import type { Category, Idea } from '../../../shared/domain/entities';
+
+function joinNonEmpty(parts: (string | undefined)[], separator: string) {
+  return parts.filter(Boolean).join(separator);
+}
+
+function buildNoteParagraphs({ body, responsibleEmails }: Idea, t: TFunction) {
+  const addresses = responsibleEmails.join(', ');
+  return [
+    body.trim(),
+    addresses && t('ideas.share.responsible', { addresses }),
+  ];
+}
+
+/** Returns plain text in the language of `t`, without the parts that are empty. */
+export function buildIdeaShareText(
+  idea: Idea,
+  category: Category | undefined,
+  t: TFunction,
+): string {
+  const heading = joinNonEmpty(
+    [
+      idea.title,
+      category && t('ideas.share.category', { name: category.name }),
+    ],
+    '\n',
+  );
+  const paragraphs =
+    idea.kind === 'note'
+      ? buildNoteParagraphs(idea, t)
+      : [t('ideas.share.sketchNotice')];
+  return joinNonEmpty([heading, ...paragraphs], '\n\n');
+}

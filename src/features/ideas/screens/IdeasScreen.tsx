@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import type { IdeaKind } from '../../../shared/domain/entities';
+import { QueryFallback, Screen, TabHeader } from '../../../shared/ui';
+import { IdeaFilterBar } from '../components/IdeaFilterBar';
+import { IdeaList } from '../components/IdeaList';
+import { NewIdeaButton } from '../components/NewIdeaButton';
+import { NoIdeasState } from '../components/NoIdeasState';
+import { NoMatchesState } from '../components/NoMatchesState';
+import { useIdeaList } from '../hooks/useIdeaList';
+import { useOpenIdeaEditor } from '../hooks/useOpenIdeaEditor';
+
+// In a shorter window, such as a phone in landscape, the list needs the title's space.
+const MIN_HEIGHT_WITH_TITLE = 500;
+
+export function IdeasScreen() {
+  const { t } = useTranslation();
+  const hasRoomForTitle = useWindowDimensions().height >= MIN_HEIGHT_WITH_TITLE;
+  const openEditor = useOpenIdeaEditor();
+  const list = useIdeaList();
+  const { results, ideaCount, categories, filter, setFilter } = list;
+  const hasIdeas = ideaCount > 0;
+
+  function createIdea(kind: IdeaKind) {
+    openEditor(kind, { categoryId: filter.categoryId ?? undefined });
+  }
+
+  function renderContent() {
+    if (!results) {
+      return <QueryFallback query={list.query} />;
+    }
+    if (!hasIdeas) {
+      return <NoIdeasState onCreate={createIdea} />;
+    }
+    if (results.ideas.length === 0) {
+      return (
+        <NoMatchesState
+          filter={results.filter}
+          onClearSearch={() => {
+            setFilter({ ...filter, searchText: '' });
+          }}
+          onClearCategory={() => {
+            setFilter({ ...filter, categoryId: undefined });
+          }}
+        />
+      );
+    }
+    return (
+      <IdeaList
+        ideas={results.ideas}
+        categories={categories}
+        filter={filter}
+        onEndReached={list.loadNextPage}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      {hasRoomForTitle && (
+        <TabHeader
+          title={t('app.tabs.ideas')}
+          subtitle={
+            hasIdeas
+              ? t('categories.ideaCount', { count: ideaCount })
+              : undefined
+          }
+        />
+      )}
+      {hasIdeas && (
+        <IdeaFilterBar
+          categories={categories}
+          filter={filter}
+          onChange={setFilter}
+        />
+      )}
+      {renderContent()}
+      {hasIdeas && <NewIdeaButton onCreate={createIdea} />}
+    </Screen>
+  );
+}
