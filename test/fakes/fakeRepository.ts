@@ -7,6 +7,8 @@ import {
 import { openSqlRepository } from '../../src/shared/infrastructure/database/openSqlRepository';
 import type { SqlDriver } from '../../src/shared/infrastructure/database/sqlDriver';
 
+export { createSqlJsDriver };
+
 export type FakeRepository = Awaited<ReturnType<typeof createFakeRepository>>;
 
 // A save starts by looking up which ids are stored.
