@@ -18,7 +18,7 @@ interface PlanWriteOptions<Input> {
 
 /** `useWrite` for a use case that changes rows of one plan through `writePlanChange`. */
 export function usePlanWrite<Input>(
-  useCase: UseCase<Input, PlanChange>,
+  operation: UseCase<Input, PlanChange>,
   {
     isErrorInline,
     predictChange,
@@ -51,7 +51,7 @@ export function usePlanWrite<Input>(
     });
   }
 
-  return useWrite(useCase, {
+  return useWrite(operation, {
     isErrorInline,
     applyOptimistically:
       predictChange && (input => applyPrediction(predictChange(input))),

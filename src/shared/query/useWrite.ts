@@ -11,7 +11,7 @@ import { hideToast, showToast } from '../ui';
 import { invalidateAfterWrite } from './queryClient';
 
 export type UseCaseRunner = <Input, Result>(
-  useCase: UseCase<Input, Result>,
+  operation: UseCase<Input, Result>,
   input: Input,
 ) => Promise<Result>;
 
@@ -20,9 +20,9 @@ export function useUseCaseRunner(): UseCaseRunner {
   const repository = useRepository();
   const { clock } = useServices();
   return useCallback(
-    (useCase, input) =>
+    (operation, input) =>
       repository.runInTransaction(transaction =>
-        useCase({ transaction, now: clock.getNow().toISOString() }, input),
+        operation({ transaction, now: clock.getNow().toISOString() }, input),
       ),
     [repository, clock],
   );
@@ -41,9 +41,9 @@ export interface WriteOptions<Input, Result> {
   ) => Promise<void>;
 }
 
-/** Runs `useCase` as a mutation, refreshes the queries and reports a failure. */
+/** Runs `operation` as a mutation, refreshes the queries and reports a failure. */
 export function useWrite<Input, Result>(
-  useCase: UseCase<Input, Result>,
+  operation: UseCase<Input, Result>,
   {
     isErrorInline = false,
     applyOptimistically,
@@ -54,7 +54,7 @@ export function useWrite<Input, Result>(
   const queryClient = useQueryClient();
   const runUseCase = useUseCaseRunner();
   return useMutation({
-    mutationFn: (input: Input) => runUseCase(useCase, input),
+    mutationFn: (input: Input) => runUseCase(operation, input),
     onMutate: input => {
       // An open Undo toast would overwrite this write.
       hideToast();

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createSqlJsDriver } from '../../../../../dev/standIns/sqlJsDriver';
 import {
   createSqlJsDatabase,
+  createSqlJsDriver,
   dumpTables,
 } from '../../../../../test/fakes/fakeRepository';
 import { NewerDatabaseVersionError } from '../../../ports/repository';

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createSqlJsDriver } from '../../../../../dev/standIns/sqlJsDriver';
-import { createSqlJsDatabase } from '../../../../../test/fakes/fakeRepository';
+import {
+  createSqlJsDatabase,
+  createSqlJsDriver,
+} from '../../../../../test/fakes/fakeRepository';
 import { openSqlRepository } from '../openSqlRepository';
 import * as expectedRecords from './versionOneRecords';
 
