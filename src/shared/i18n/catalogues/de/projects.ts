@@ -1,1 +1,109 @@
-export const projects = {};
+export const projects = {
+  new: 'Neues Projekt',
+  noDates: 'Keine Termine',
+  status: {
+    label: 'Status',
+    active: 'Aktiv',
+    done: 'Erledigt',
+    archived: 'Archiviert',
+  },
+  progress: {
+    count: '{{doneCount, number}} von {{taskCount, number}}',
+    label:
+      'Erledigte Aufgaben: {{doneCount, number}} von {{taskCount, number}}',
+    noTasks: 'Keine Aufgaben',
+  },
+  milestoneCount_one: '{{count, number}} Meilenstein',
+  milestoneCount_other: '{{count, number}} Meilensteine',
+  taskCount_one: '{{count, number}} Aufgabe',
+  taskCount_other: '{{count, number}} Aufgaben',
+  pair: '{{first}} und {{second}}',
+  list: {
+    activeCount_one: '{{count, number}} aktiv',
+    activeCount_other: '{{count, number}} aktiv',
+    doneCount_one: '{{count, number}} erledigt',
+    doneCount_other: '{{count, number}} erledigt',
+    archivedCount_one: '{{count, number}} archiviert',
+    archivedCount_other: '{{count, number}} archiviert',
+    overdueCount_one: '{{count, number}} überfällig',
+    overdueCount_other: '{{count, number}} überfällig',
+    nextUp: 'Als Nächstes',
+  },
+  empty: {
+    allTitle: 'Noch keine Projekte',
+    activeTitle: 'Keine aktiven Projekte',
+    activeMessage: 'Leg ein neues an oder wandle eine deiner Ideen um.',
+    doneTitle: 'Keine erledigten Projekte',
+    doneMessage:
+      'Setz den Status eines Projekts auf „Erledigt“, dann erscheint es hier.',
+    archivedTitle: 'Nichts archiviert',
+    archivedMessage: 'Archiviere ein Projekt, um es samt Plan beiseitezulegen.',
+    showActive: 'Aktive Projekte anzeigen',
+  },
+  form: {
+    edit: 'Projekt bearbeiten',
+    description: 'Beschreibung',
+    convertTitle: 'In Projekt umwandeln',
+    convert: 'Umwandeln',
+    convertHint:
+      'Deine Idee bleibt, wie sie ist, und wird mit dem neuen Projekt verknüpft.',
+  },
+  detail: {
+    moreActions: 'Weitere Aktionen',
+    gantt: 'Gantt',
+    showMore: 'Mehr anzeigen',
+    showLess: 'Weniger anzeigen',
+    emptyTitle: 'Noch nichts geplant',
+    emptyMessage:
+      'Leg die erste Aufgabe an oder füge gleich eine ganze Liste ein.',
+  },
+  origin: {
+    live: 'Aus Idee',
+    deleted: 'Aus gelöschter Idee',
+    snapshotTitle: 'Ursprüngliche Idee',
+    snapshotHint: 'So sah die Idee aus, als sie zum Projekt wurde.',
+    sketch: 'Skizze',
+  },
+  sections: {
+    tasks: 'Aufgaben',
+    withoutMilestone: 'Aufgaben ohne Meilenstein',
+    collapse: '{{title}} einklappen',
+    expand: '{{title}} ausklappen',
+  },
+  milestone: {
+    add: 'Neuer Meilenstein',
+    new: 'Neuer Meilenstein',
+    edit: 'Meilenstein bearbeiten',
+    delete: 'Meilenstein löschen',
+    hasNoTasks: 'Dieser Meilenstein hat keine Aufgaben.',
+    hasTasks_one:
+      'Dieser Meilenstein hat {{count, number}} Aufgabe. Du kannst sie unter „Aufgaben ohne Meilenstein“ behalten.',
+    hasTasks_other:
+      'Dieser Meilenstein hat {{count, number}} Aufgaben. Du kannst sie unter „Aufgaben ohne Meilenstein“ behalten.',
+    keepTasks_one: 'Meilenstein löschen, Aufgabe behalten',
+    keepTasks_other: 'Meilenstein löschen, Aufgaben behalten',
+    deleteTasks_one: 'Meilenstein und {{count, number}} Aufgabe löschen',
+    deleteTasks_other: 'Meilenstein und {{count, number}} Aufgaben löschen',
+  },
+  task: {
+    new: 'Neue Aufgabe',
+    edit: 'Aufgabe bearbeiten',
+    delete: 'Aufgabe löschen',
+    notes: 'Notizen',
+    hasNotes: 'Mit Notizen',
+    milestone: 'Meilenstein',
+    noMilestone: 'Kein Meilenstein',
+    done: 'Erledigt',
+  },
+  deletion: {
+    project: 'Projekt löschen',
+    question: '„{{title}}“ löschen?',
+    done: '„{{title}}“ gelöscht',
+    contents: 'Damit löschst du auch {{contents}}.',
+    ideaStays: 'Die ursprüngliche Idee bleibt erhalten.',
+    permanent: 'Das lässt sich nicht rückgängig machen.',
+  },
+  share: {
+    responsible: 'Verantwortlich: {{addresses}}',
+  },
+};

@@ -1,0 +1,13 @@
+import type { RecordReader } from '../../../shared/ports/repository';
+
+/** Like `findById`, but rejects when no record has `recordId`. */
+export async function requireRecord<Entity>(
+  reader: RecordReader<Entity>,
+  recordId: string,
+): Promise<Entity> {
+  const record = await reader.findById(recordId);
+  if (record === null) {
+    throw new Error(`Record not found: recordId=${recordId}`);
+  }
+  return record;
+}

@@ -1,0 +1,34 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, RADII } from '../../../../shared/ui';
+
+interface CardSegmentProps extends PropsWithChildren {
+  isFirst: boolean;
+  isLast?: boolean;
+}
+
+/** One row of a card whose rows are separate cells of a virtualised list. */
+export function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  last: {
+    marginBottom: 4,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+}));

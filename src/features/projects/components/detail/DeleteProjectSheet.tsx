@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import type { Plan } from '../../../../shared/domain/entities';
+import { useRootNavigation } from '../../../../shared/navigation/routes';
+import { useWrite } from '../../../../shared/query';
+import { ConfirmationSheet, type SheetController } from '../../../../shared/ui';
+import { deleteProject } from '../../application/projectUseCases';
+import { describeContents } from '../../domain/describeContents';
+import { joinParts } from '../../domain/joinParts';
+
+interface DeleteProjectSheetProps {
+  plan: Plan;
+  controller: SheetController;
+}
+
+export function DeleteProjectSheet({
+  plan,
+  controller,
+}: DeleteProjectSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const deletion = useWrite(deleteProject);
+  const { id, title } = plan.project;
+  const contents = describeContents(plan, t);
+
+  function confirmDeletion() {
+    deletion.mutate(id, {
+      onSuccess: () => {
+        navigation.goBack();
+      },
+    });
+  }
+
+  return (
+    <ConfirmationSheet
+      controller={controller}
+      title={t('projects.deletion.question', { title })}
+      message={joinParts(
+        [
+          contents && t('projects.deletion.contents', { contents }),
+          t('projects.deletion.permanent'),
+          plan.originIdea && t('projects.deletion.ideaStays'),
+        ],
+        ' ',
+      )}
+      actions={[
+        {
+          label: t('projects.deletion.project'),
+          variant: 'danger',
+          onPress: confirmDeletion,
+        },
+      ]}
+    />
+  );
+}
