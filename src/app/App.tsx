@@ -12,7 +12,7 @@ import {
   SettingsProvider,
   TodayProvider,
 } from '../shared/services';
-import { ThemeProvider, ToastHost, useTheme } from '../shared/ui';
+import { ThemeProvider, useTheme } from '../shared/ui';
 import { RootNavigator } from './navigation/RootNavigator';
 import { DatabaseProvider } from './startup/DatabaseProvider';
 import { RenderErrorBoundary } from './startup/RenderErrorBoundary';
@@ -44,7 +44,6 @@ export function App({ services }: { services: Services }) {
                     <RootNavigator />
                   </RenderErrorBoundary>
                 </DatabaseProvider>
-                <ToastHost />
               </LocaleProvider>
             </TodayProvider>
           </SettingsProvider>

@@ -3,39 +3,19 @@ import {
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
-import { BackupScreen, RestoreScreen } from '../../features/backup';
-import { CategoriesScreen } from '../../features/categories';
-import { GanttScreen } from '../../features/gantt';
-import {
-  IdeaDetailScreen,
-  NoteEditorScreen,
-  SketchEditorScreen,
-} from '../../features/ideas';
-import {
-  MilestoneFormScreen,
-  OriginSnapshotScreen,
-  ProjectDetailScreen,
-  ProjectFormScreen,
-  ReorderPlanScreen,
-  TaskFormScreen,
-} from '../../features/projects';
+import { useMemo, useState } from 'react';
 import type { RootStackParamList } from '../../shared/navigation/routes';
-import { useTheme } from '../../shared/ui';
-import { TabNavigator } from './TabNavigator';
+import { ToastHost, useTheme } from '../../shared/ui';
+import { StackNavigator } from './StackNavigator';
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
+const ROUTES_WITH_BOTTOM_CONTROLS: readonly (keyof RootStackParamList)[] = [
+  'Tabs',
+  'IdeaDetail',
+  'ProjectDetail',
+];
 
-const SCREEN_OPTIONS = {
-  // Each screen draws its own ScreenHeader.
-  headerShown: false,
-  // The iOS back menu would bypass the discard question.
-  headerBackButtonMenuEnabled: false,
-};
-
-// On these screens a drag draws or scrolls, so it must never go back.
-const DRAG_SCREEN_OPTIONS = { gestureEnabled: false };
+// One element for all renders, so that a change of route does not render the stack again.
+const STACK_NAVIGATOR = <StackNavigator />;
 
 function useNavigationTheme(): Theme {
   const { colors, isDark } = useTheme();
@@ -50,32 +30,19 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootNavigator() {
+  const [hasBottomControls, setHasBottomControls] = useState(true);
   return (
-    <NavigationContainer theme={useNavigationTheme()}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="IdeaDetail" component={IdeaDetailScreen} />
-        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
-        <Stack.Screen
-          name="SketchEditor"
-          component={SketchEditorScreen}
-          options={DRAG_SCREEN_OPTIONS}
-        />
-        <Stack.Screen name="Categories" component={CategoriesScreen} />
-        <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-        <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
-        <Stack.Screen name="OriginSnapshot" component={OriginSnapshotScreen} />
-        <Stack.Screen name="MilestoneForm" component={MilestoneFormScreen} />
-        <Stack.Screen name="TaskForm" component={TaskFormScreen} />
-        <Stack.Screen name="ReorderPlan" component={ReorderPlanScreen} />
-        <Stack.Screen
-          name="Gantt"
-          component={GanttScreen}
-          options={DRAG_SCREEN_OPTIONS}
-        />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="Restore" component={RestoreScreen} />
-      </Stack.Navigator>
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      onStateChange={state => {
+        const routeName = state?.routes[state.index]?.name;
+        setHasBottomControls(
+          ROUTES_WITH_BOTTOM_CONTROLS.some(name => name === routeName),
+        );
+      }}
+    >
+      {STACK_NAVIGATOR}
+      <ToastHost isRaised={hasBottomControls} />
     </NavigationContainer>
   );
 }

@@ -78,20 +78,27 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastContent message={text1} action={props.action} />,
 };
 
-export function ToastHost() {
+interface ToastHostProps {
+  /** Keeps the toast above a tab bar, a footer or a floating button. */
+  isRaised: boolean;
+}
+
+export function ToastHost({ isRaised }: ToastHostProps) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const duration = useMotionDuration();
+  const marginBottom =
+    useSafeAreaInsets().bottom +
+    (isRaised ? FLOATING_BUTTON_CLEARANCE - SPACING.gap : SPACING.gap);
   // The library's own keyboard avoidance works on iOS only.
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-      <View style={styles.area}>
+      <View style={[styles.area, { marginBottom }]}>
         <Toast
           avoidKeyboard={false}
           config={TOAST_CONFIG}
           type="message"
           position="bottom"
-          bottomOffset={bottom + FLOATING_BUTTON_CLEARANCE - SPACING.gap}
+          bottomOffset={0}
           animationConfig={{ type: 'timing', duration }}
         />
       </View>
