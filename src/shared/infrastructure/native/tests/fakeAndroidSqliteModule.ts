@@ -1,5 +1,5 @@
 import { NativeModules } from 'react-native';
-import { createSqlJsDriver } from '../../../../../dev/standIns/sqlJsDriver';
+import type { QueryExecResult } from 'sql.js';
 import { createSqlJsDatabase } from '../../../../../test/fakes/fakeRepository';
 import type { SqlValue } from '../../database/sqlDriver';
 
@@ -11,8 +11,12 @@ const NEWER_SYNTAX_PATTERN =
 let fileCount = 0;
 
 /** The Android module returns rows as maps, in which the columns have no order. */
-function reverseColumns(row: object) {
-  return Object.fromEntries(Object.entries(row).reverse());
+function buildUnorderedRows({ columns, values }: QueryExecResult) {
+  return values.map(row =>
+    Object.fromEntries(
+      columns.map((name, index) => [name, row[index]]).reverse(),
+    ),
+  );
 }
 
 /**
@@ -21,7 +25,6 @@ function reverseColumns(row: object) {
  */
 export async function installFakeAndroidSqliteModule() {
   const database = await createSqlJsDatabase();
-  const driver = createSqlJsDriver(database);
   let isInTransaction = false;
   let shouldFailNextOpen = false;
 
@@ -32,15 +35,20 @@ export async function installFakeAndroidSqliteModule() {
     if (NEWER_SYNTAX_PATTERN.test(sql)) {
       throw new Error(`Syntax is newer than SQLite 3.9: sql=${sql}`);
     }
+    if (sql.includes(';')) {
+      throw new Error(
+        `Android runs one statement, with no semicolon: sql=${sql}`,
+      );
+    }
     const firstWord = sql.trim().split(/\s/, 1).join().toLowerCase();
     switch (firstWord) {
       case 'insert':
       case 'update':
       case 'delete':
-        await driver.execute(sql, parameters);
+        database.run(sql, parameters);
         return { rowsAffected: database.getRowsModified() };
       case 'begin':
-        await driver.execute('BEGIN');
+        database.run('BEGIN');
         isInTransaction = true;
         return { rowsAffected: 0 };
       case 'commit':
@@ -49,12 +57,12 @@ export async function installFakeAndroidSqliteModule() {
           throw new Error('there is no current transaction');
         }
         isInTransaction = false;
-        await driver.execute(firstWord);
+        database.run(firstWord);
         return { rowsAffected: 0 };
       default: {
         const strings = parameters.map(value => String(value ?? ''));
-        const rows = await driver.execute<object>(sql, strings);
-        return rows.length === 0 ? {} : { rows: rows.map(reverseColumns) };
+        const [result] = database.exec(sql, strings);
+        return result ? { rows: buildUnorderedRows(result) } : {};
       }
     }
   }
