@@ -1,4 +1,4 @@
-export { SketchHistoryButtons } from './components/SketchHistoryButtons';
+export { SketchHistoryButton } from './components/SketchHistoryButton';
 export { SketchPad } from './components/SketchPad';
 export { SketchView } from './components/SketchView';
 export {

@@ -7,30 +7,44 @@ import { SaveButton, TextField, type RecordForm } from '../../../shared/forms';
 import {
   Chip,
   COMPACT_FONT_SCALE,
+  IconButton,
   ScreenHeader,
   SPACING,
 } from '../../../shared/ui';
 import { useCategories } from '../../categories';
 import {
-  SketchHistoryButtons,
+  SketchHistoryButton,
   type SketchHistoryController,
 } from '../../sketch';
 import type { IdeaValues } from '../domain/ideaSchema';
 
 /** From this window width the title fits between Back and the actions. */
 const SINGLE_ROW_MIN_WIDTH = 560;
+/** Below this window width a long Save label leaves no room for Clear in the bar. */
+const FULL_BAR_MIN_WIDTH = 360;
 
-function DetailsButton({ onPress }: { onPress: () => void }) {
+interface DetailsButtonProps {
+  isIconOnly: boolean;
+  onPress: () => void;
+}
+
+function DetailsButton({ isIconOnly, onPress }: DetailsButtonProps) {
   const { t } = useTranslation();
   const categoryId = useWatch<IdeaValues, 'categoryId'>({ name: 'categoryId' });
   const category = useCategories().categories.find(
     ({ id }) => id === categoryId,
   );
   const label = t('sketch.details');
+  const accessibilityLabel = category ? `${label}, ${category.name}` : label;
+  if (isIconOnly) {
+    return (
+      <IconButton icon={Tag} label={accessibilityLabel} onPress={onPress} />
+    );
+  }
   return (
     <Chip
       label={label}
-      aria-label={category ? `${label}, ${category.name}` : label}
+      aria-label={accessibilityLabel}
       dotColor={category?.color}
       icon={category ? undefined : Tag}
       maxFontScale={COMPACT_FONT_SCALE}
@@ -51,7 +65,10 @@ export function SketchEditorHeader({
   onOpenDetails,
 }: SketchEditorHeaderProps) {
   const { t } = useTranslation();
-  const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_MIN_WIDTH;
+  const { width } = useWindowDimensions();
+  const isSingleRow = width >= SINGLE_ROW_MIN_WIDTH;
+  const isNarrow = width < FULL_BAR_MIN_WIDTH;
+  const clearButton = <SketchHistoryButton action="clear" history={history} />;
 
   const titleRow = (
     <View
@@ -72,7 +89,8 @@ export function SketchEditorHeader({
           returnKeyType="done"
         />
       </View>
-      <DetailsButton onPress={onOpenDetails} />
+      {isNarrow && clearButton}
+      <DetailsButton isIconOnly={isNarrow} onPress={onOpenDetails} />
     </View>
   );
 
@@ -80,7 +98,9 @@ export function SketchEditorHeader({
     <>
       <ScreenHeader isFullWidth>
         {isSingleRow && titleRow}
-        <SketchHistoryButtons history={history} />
+        <SketchHistoryButton action="undo" history={history} />
+        <SketchHistoryButton action="redo" history={history} />
+        {!isNarrow && clearButton}
         <SaveButton form={form} />
       </ScreenHeader>
       {!isSingleRow && titleRow}
@@ -92,7 +112,6 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: SPACING.gap,
   },
   stackedTitleRow: {
     marginTop: -6,
@@ -101,5 +120,5 @@ const styles = StyleSheet.create({
   },
   // Outweighs the header's empty title, which has a flex of 1.
   inlineTitleRow: { flex: 100, paddingRight: SPACING.gap },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: SPACING.gap },
 });

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, pressButton, typeText } from '../../../../test';
+import {
+  advanceTime,
+  pressButton,
+  submitText,
+  typeText,
+} from '../../../../test';
 import { dragPointer, getCanvas } from '../../../../test/sketchActions';
 import {
   LINE_A,
@@ -91,7 +96,7 @@ describe('sketch details', () => {
     await pressButton('Details');
     await pressButton('New category');
     await typeText('Name', 'Home');
-    await pressButton('Save');
+    await submitText('Name');
     await typeText('Add email address', 'Ana@Example.org');
     await pressButton('Done');
 

@@ -1,5 +1,5 @@
 import type { Point } from '../../../shared/domain/sketch';
-import { calculateDistance, listSegments } from './geometry';
+import { calculateDistance, listSegments, type Segment } from './geometry';
 
 export interface CubicCurve {
   start: Point;
@@ -8,51 +8,70 @@ export interface CubicCurve {
   end: Point;
 }
 
+/** A sharper turn is drawn as a corner. */
 const MAX_SMOOTH_TURN_ANGLE = Math.PI / 3;
-/** The distance of a control point from its segment. The curve bulges by at most 3/4 of it. */
+/** How far a control point can lie from its segment. The curve bulges by 3/4 of that. */
 const MAX_CONTROL_OFFSET = 0.36;
-const NO_HANDLE: Point = [0, 0];
+/** On a short arc the pointer took the same side as the curve, which can bulge further. */
+const MAX_ARC_CONTROL_OFFSET = 0.9;
+const MAX_ARC_LENGTH = 20;
 
-function calculateDirection(from: Point, to: Point): number {
-  return Math.atan2(to[1] - from[1], to[0] - from[0]);
+function calculateDirection([start, end]: Segment): number {
+  return Math.atan2(end[1] - start[1], end[0] - start[0]);
 }
 
-/** Returns the vector from `point` to its next control point. Ends and corners have none. */
-function calculateHandle(
-  previous: Point | undefined,
-  point: Point,
-  next: Point | undefined,
-): Point {
-  if (!previous || !next) {
-    return NO_HANDLE;
+/**
+ * Returns the angle between `segment` and the tangent at its start, which
+ * follows the circle through `neighbor` and both ends of `segment`.
+ */
+function calculateTangentAngle(
+  neighbor: Point | undefined,
+  segment: Segment,
+): number {
+  if (!neighbor) {
+    return 0;
   }
-  const direction = calculateDirection(previous, point);
-  const change = calculateDirection(point, next) - direction;
+  const incoming: Segment = [neighbor, segment[0]];
+  const change = calculateDirection(incoming) - calculateDirection(segment);
   const turnAngle = Math.atan2(Math.sin(change), Math.cos(change));
-  if (Math.abs(turnAngle) > MAX_SMOOTH_TURN_ANGLE) {
-    return NO_HANDLE;
+  const length = calculateDistance(...segment);
+  if (length === 0 || Math.abs(turnAngle) > MAX_SMOOTH_TURN_ANGLE) {
+    return 0;
   }
-  const length = Math.min(
-    calculateDistance(previous, point) / 3,
-    calculateDistance(point, next) / 3,
-    MAX_CONTROL_OFFSET / Math.abs(Math.sin(turnAngle / 2)),
+  return (turnAngle * length) / (length + calculateDistance(...incoming));
+}
+
+/** Returns the control point at the start of `segment`. */
+function calculateControlPoint(
+  segment: Segment,
+  tangentAngle: number,
+  maxOffset: number,
+): Point {
+  const [x, y] = segment[0];
+  const direction = calculateDirection(segment) + tangentAngle;
+  const distance = Math.min(
+    calculateDistance(...segment) / 3,
+    maxOffset / Math.abs(Math.sin(tangentAngle)),
   );
-  const tangent = direction + turnAngle / 2;
-  return [length * Math.cos(tangent), length * Math.sin(tangent)];
+  return [
+    x + distance * Math.cos(direction),
+    y + distance * Math.sin(direction),
+  ];
 }
 
 /** Returns one curve per segment of `points`. The curves pass through every point. */
 export function calculateCurves(points: readonly Point[]): CubicCurve[] {
-  const handles = points.map((point, index) =>
-    calculateHandle(points[index - 1], point, points[index + 1]),
-  );
   return listSegments(points).map(([start, end], index) => {
-    const startHandle = handles[index] ?? NO_HANDLE;
-    const endHandle = handles[index + 1] ?? NO_HANDLE;
+    const startAngle = calculateTangentAngle(points[index - 1], [start, end]);
+    const endAngle = calculateTangentAngle(points[index + 2], [end, start]);
+    const isShortArc =
+      startAngle * endAngle < 0 &&
+      calculateDistance(start, end) <= MAX_ARC_LENGTH;
+    const maxOffset = isShortArc ? MAX_ARC_CONTROL_OFFSET : MAX_CONTROL_OFFSET;
     return {
       start,
-      startControl: [start[0] + startHandle[0], start[1] + startHandle[1]],
-      endControl: [end[0] - endHandle[0], end[1] - endHandle[1]],
+      startControl: calculateControlPoint([start, end], startAngle, maxOffset),
+      endControl: calculateControlPoint([end, start], endAngle, maxOffset),
       end,
     };
   });

@@ -37,6 +37,7 @@ export function useSketchHistory(
     strokes: present.strokes,
     canUndo: past.length > 0,
     canRedo: future.length > 0,
+    canClear: present.strokes.length > 0,
     dispatch,
   };
 }
