@@ -19,7 +19,7 @@ import { ScrollIndicator } from './ScrollIndicator';
 import { DayLayer, RowLayer } from './ScrollLayers';
 import { SelectedDates } from './SelectedDates';
 import { TimelineBars } from './TimelineBars';
-import { TimelineGrid, TodayLine } from './TimelineGrid';
+import { TimelineGrid } from './TimelineGrid';
 import { TimelineHeader } from './TimelineHeader';
 
 interface GanttChartProps {
@@ -108,7 +108,6 @@ export function GanttChart({
                     rowHeight={rowHeight}
                   />
                 </RowLayer>
-                <TodayLine axis={axis} />
               </DayLayer>
             </View>
 
@@ -152,6 +151,7 @@ export function GanttChart({
             <SelectedDates
               item={selectedItem}
               rowIndex={selectedRowIndex}
+              centerDay={centerDay}
               topRow={topRow}
               metrics={metrics}
             />

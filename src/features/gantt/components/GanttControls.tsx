@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GANTT_ZOOMS, type GanttZoom } from '../../../shared/domain/settings';
 import {
-  Button,
+  AppText,
+  COMPACT_FONT_SCALE,
   ScreenHeader,
   SegmentedControl,
   SPACING,
+  Touchable,
 } from '../../../shared/ui';
 
 const ZOOM_LABEL_KEYS = {
@@ -52,12 +54,15 @@ export const GanttControls = memo(function GanttControls({
     <>
       <ScreenHeader title={title} isFullWidth>
         {isSingleRow && zoomControl}
-        <Button
-          variant="link"
-          isCompact
-          label={t('common.dates.today')}
-          onPress={onTodayPress}
-        />
+        <Touchable onPress={onTodayPress} style={styles.today}>
+          <AppText
+            weight="semibold"
+            color="primaryText"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {t('common.dates.today')}
+          </AppText>
+        </Touchable>
       </ScreenHeader>
       {!isSingleRow && zoomControl}
     </>
@@ -65,6 +70,7 @@ export const GanttControls = memo(function GanttControls({
 });
 
 const styles = StyleSheet.create({
+  today: { justifyContent: 'center', paddingHorizontal: SPACING.gap },
   headerZoom: { width: 280, marginHorizontal: 8 },
   zoomRow: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.gap },
 });

@@ -9,8 +9,11 @@ import { fromDayNumber } from '../../../shared/domain/calendarDate';
 import { useDateFormatter } from '../../../shared/i18n';
 import { AppText } from '../../../shared/ui';
 import { getDayX } from '../domain/coordinates';
-import type { DaySpan } from '../domain/daySpan';
+import { clamp, type DaySpan } from '../domain/daySpan';
 import { MAX_AXIS_FONT_SCALE, type GanttMetrics } from '../domain/metrics';
+
+/** A title fades as it is pushed out, so that no fragment of it remains at the edge. */
+const FADE_DISTANCE = 48;
 
 interface PeriodTitleProps extends DaySpan {
   pattern: string;
@@ -33,7 +36,8 @@ export const PeriodTitle = memo(function PeriodTitle({
     const startX = getDayX(startDay, centerDay.get(), metrics);
     const endX = getDayX(endDay + 1, centerDay.get(), metrics);
     const translateX = Math.min(Math.max(startX, 0), endX - titleWidth.get());
-    return { transform: [{ translateX }] };
+    const opacity = clamp(1 + translateX / FADE_DISTANCE, 0, 1);
+    return { opacity, transform: [{ translateX }] };
   });
 
   return (

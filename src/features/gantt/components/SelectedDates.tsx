@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import { useDateFormatter } from '../../../shared/i18n';
@@ -11,79 +11,99 @@ import {
   RADII,
   SHADOWS,
 } from '../../../shared/ui';
-import { countDays } from '../domain/daySpan';
+import { getDayX } from '../domain/coordinates';
+import { clamp, countDays } from '../domain/daySpan';
 import { MAX_AXIS_FONT_SCALE, type GanttMetrics } from '../domain/metrics';
 import { getRowSpan, isMarker, type GanttItem } from '../domain/rows';
 
-const HEIGHT = 44;
+const HEIGHT = 32;
+const MARGIN = 4;
 
 interface SelectedDatesProps {
   item: GanttItem;
   rowIndex: number;
+  centerDay: SharedValue<number>;
   topRow: SharedValue<number>;
   metrics: GanttMetrics;
 }
 
-/** The dates of the selected bar, above its row, where the finger does not cover them. */
+/** The dates of the selected bar, above its visible part, where the finger does not cover them. */
 export function SelectedDates({
   item,
   rowIndex,
+  centerDay,
   topRow,
   metrics,
 }: SelectedDatesProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatRange } = useDateFormatter();
-  const { headerHeight, rowHeight, labelWidth } = metrics;
+  const width = useSharedValue(0);
+  const span = getRowSpan(item);
 
-  const translation = useAnimatedStyle(() => {
+  const placement = useAnimatedStyle(() => {
+    const { headerHeight, rowHeight, labelWidth, timelineWidth } = metrics;
+    if (span === null || width.get() === 0) {
+      return { opacity: 0 };
+    }
+    const startX = Math.max(
+      getDayX(span.startDay, centerDay.get(), metrics),
+      0,
+    );
+    const endX = Math.min(
+      getDayX(span.endDay + 1, centerDay.get(), metrics),
+      timelineWidth,
+    );
+    const translateX = clamp(
+      labelWidth + (startX + endX - width.get()) / 2,
+      MARGIN,
+      labelWidth + timelineWidth - width.get() - MARGIN,
+    );
     const rowY = headerHeight + (rowIndex - topRow.get()) * rowHeight;
-    return { transform: [{ translateY: rowY - HEIGHT }] };
+    return {
+      opacity: startX < endX ? 1 : 0,
+      transform: [{ translateX }, { translateY: rowY - HEIGHT - MARGIN }],
+    };
   });
 
-  const span = getRowSpan(item);
   const dayCountText =
     span &&
     !isMarker(item.record) &&
     t('gantt.dayCount', { count: countDays(span) });
 
   return (
-    <Animated.View aria-hidden style={[styles.row, translation]}>
-      <View style={[styles.spacer, { flexBasis: labelWidth }]} />
-      <View style={styles.pill}>
-        <AppText
-          variant="secondary"
-          weight="semibold"
-          color="textOnPrimary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
-        >
-          {[formatRange(item.record), dayCountText].filter(Boolean).join(' · ')}
-        </AppText>
-      </View>
-      <View style={styles.spacer} />
+    <Animated.View
+      aria-hidden
+      onLayout={({ nativeEvent }) => {
+        width.set(nativeEvent.layout.width);
+      }}
+      style={[styles.pill, placement]}
+    >
+      <AppText
+        variant="secondary"
+        weight="semibold"
+        color="textOnPrimary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
+      >
+        {[formatRange(item.record), dayCountText].filter(Boolean).join(' · ')}
+      </AppText>
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: {
+  pill: {
     position: 'absolute',
     top: 0,
-    left: 4,
-    right: 4,
+    left: 0,
     height: HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  spacer: { flexGrow: 1, flexShrink: 1 },
-  pill: {
-    maxWidth: '100%',
+    maxWidth: '96%',
+    justifyContent: 'center',
     paddingHorizontal: 12,
-    paddingVertical: 5,
     borderRadius: RADII.pill,
     backgroundColor: colors.toastBackground,
     boxShadow: SHADOWS.segment,
+    pointerEvents: 'none',
   },
 }));

@@ -18,13 +18,14 @@ interface TimelineGridProps {
   project: DateRange;
 }
 
-/** The columns behind the bars: weekends, days outside the project, and grid lines. */
+/** The columns behind the bars: weekends, days outside the project, grid lines and today. */
 export const TimelineGrid = memo(function TimelineGrid({
   axis,
   project,
 }: TimelineGridProps) {
   const styles = useStyles();
   const { weekStartsOn } = useDateFormatter();
+  const todayX = getTodayX(axis);
   const getFrame = (span: DaySpan) =>
     getSpanFrame(span, axis.originDay, axis.dayWidth);
   return (
@@ -47,27 +48,20 @@ export const TimelineGrid = memo(function TimelineGrid({
           style={[styles.column, styles.line, { left: getFrame(span).left }]}
         />
       ))}
+      {todayX !== null && (
+        <View
+          testID="gantt-today-line"
+          style={[styles.column, styles.today, { left: todayX }]}
+        />
+      )}
     </>
   );
 });
 
-export function TodayLine({ axis }: { axis: TimeAxis }) {
-  const styles = useStyles();
-  const todayX = getTodayX(axis);
-  return (
-    todayX !== null && (
-      <View
-        testID="gantt-today-line"
-        style={[styles.column, styles.today, { left: todayX }]}
-      />
-    )
-  );
-}
-
 const useStyles = createThemedStyles(colors => ({
   column: { position: 'absolute', top: 0, bottom: 0 },
   weekend: { backgroundColor: colors.surfaceMuted, opacity: 0.6 },
-  outsideProject: { backgroundColor: colors.textMuted, opacity: 0.13 },
+  outsideProject: { backgroundColor: colors.textMuted, opacity: 0.1 },
   line: { width: 1, backgroundColor: colors.border },
   today: { width: 2, marginLeft: -1, backgroundColor: colors.primaryText },
 }));

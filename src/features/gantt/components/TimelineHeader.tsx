@@ -3,61 +3,16 @@ import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { fromDayNumber } from '../../../shared/domain/calendarDate';
 import { useDateFormatter } from '../../../shared/i18n';
-import {
-  AppText,
-  createThemedStyles,
-  useHasLargeText,
-} from '../../../shared/ui';
+import { AppText, createThemedStyles } from '../../../shared/ui';
 import { getSpanFrame } from '../domain/coordinates';
 import { MAX_AXIS_FONT_SCALE, type GanttMetrics } from '../domain/metrics';
 import { getTodayX, listPeriods, type TimeAxis } from '../domain/timeAxis';
 import { PeriodTitle } from './PeriodTitle';
 import { DayLayer } from './ScrollLayers';
-
-const TICK_PATTERNS = { day: 'EEEEE d', week: 'd', month: 'LLL' } as const;
+import { TimelineTick } from './TimelineTick';
 
 /** A narrower timeline cannot show the full names of two months side by side. */
 const MIN_FULL_MONTH_NAME_WIDTH = 240;
-
-/** The today badge would cover the label of a tick that starts within this range of it. */
-const TODAY_BADGE_CLEARANCE = { before: 30, after: 8 };
-
-interface TickProps {
-  day: number;
-  left: number;
-  width: number;
-  zoom: TimeAxis['zoom'];
-  hasLabel: boolean;
-}
-
-const Tick = memo(function Tick({
-  day,
-  left,
-  width,
-  zoom,
-  hasLabel,
-}: TickProps) {
-  const styles = useStyles();
-  const { formatPattern } = useDateFormatter();
-  const hasLargeText = useHasLargeText();
-  const pattern = zoom === 'day' && hasLargeText ? 'd' : TICK_PATTERNS[zoom];
-  return (
-    <View
-      style={[styles.tick, zoom === 'day' && styles.dayTick, { left, width }]}
-    >
-      {hasLabel && (
-        <AppText
-          variant="caption"
-          color="textMuted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
-        >
-          {formatPattern(fromDayNumber(day), pattern)}
-        </AppText>
-      )}
-    </View>
-  );
-});
 
 /** At month zoom it is a dot, which leaves the month's name readable. */
 function TodayBadge({ axis, todayX }: { axis: TimeAxis; todayX: number }) {
@@ -106,15 +61,6 @@ export const TimelineHeader = memo(function TimelineHeader({
       ? 'LLL yyyy'
       : 'LLLL yyyy';
 
-  function isCoveredByTodayBadge(tickX: number) {
-    return (
-      todayX !== null &&
-      zoom !== 'month' &&
-      tickX > todayX - TODAY_BADGE_CLEARANCE.before &&
-      tickX < todayX + TODAY_BADGE_CLEARANCE.after
-    );
-  }
-
   return (
     <View style={[styles.header, { height: metrics.headerHeight }]}>
       {listPeriods(axis, zoom === 'month' ? 'year' : 'month', weekStartsOn).map(
@@ -129,18 +75,15 @@ export const TimelineHeader = memo(function TimelineHeader({
         ),
       )}
       <DayLayer originDay={originDay} centerDay={centerDay} metrics={metrics}>
-        {listPeriods(axis, zoom, weekStartsOn).map(period => {
-          const frame = getSpanFrame(period, originDay, dayWidth);
-          return (
-            <Tick
-              key={period.startDay}
-              {...frame}
-              day={period.startDay}
-              zoom={zoom}
-              hasLabel={!isCoveredByTodayBadge(frame.left)}
-            />
-          );
-        })}
+        {listPeriods(axis, zoom, weekStartsOn).map(period => (
+          <TimelineTick
+            key={period.startDay}
+            {...getSpanFrame(period, originDay, dayWidth)}
+            day={period.startDay}
+            todayDay={axis.todayDay}
+            zoom={zoom}
+          />
+        ))}
         {todayX !== null && <TodayBadge axis={axis} todayX={todayX} />}
       </DayLayer>
     </View>
@@ -149,17 +92,6 @@ export const TimelineHeader = memo(function TimelineHeader({
 
 const useStyles = createThemedStyles(colors => ({
   header: { flex: 1, overflow: 'hidden' },
-  tick: {
-    position: 'absolute',
-    top: '50%',
-    bottom: 0,
-    justifyContent: 'center',
-    paddingLeft: 4,
-    paddingBottom: 3,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.border,
-  },
-  dayTick: { alignItems: 'center', paddingLeft: 0 },
   todayAnchor: {
     position: 'absolute',
     bottom: 0,

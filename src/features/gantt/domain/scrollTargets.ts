@@ -20,9 +20,6 @@ const SCROLL_MARGIN_DAYS = 45;
 /** The gap in points between the timeline's left edge and a start date scrolled to it. */
 const START_INSET = 12;
 
-/** The fraction of the timeline's width that lies before today. */
-const TODAY_POSITION_RATIO = 0.35;
-
 export interface ScrollBounds {
   minCenterDay: number;
   maxCenterDay: number;
@@ -87,15 +84,13 @@ export function getCenterDayForBar(
   );
 }
 
-/** Shows today left of the centre, without empty days before a running project. */
+/** Centres today, unless that would show empty days before a running project. */
 export function getCenterDayForToday(
   todayDay: number,
   projectSpan: DaySpan,
   metrics: GanttMetrics,
 ): number {
-  const visibleDayCount = metrics.timelineWidth / metrics.dayWidth;
-  const centerDay =
-    todayDay + 0.5 + (0.5 - TODAY_POSITION_RATIO) * visibleDayCount;
+  const centerDay = todayDay + 0.5;
   return todayDay < projectSpan.startDay
     ? centerDay
     : Math.max(
@@ -114,9 +109,26 @@ export function getOpeningCenterDay(
     : getCenterDayStartingAt(projectSpan.startDay, metrics);
 }
 
+/** Compares the date strings, because the predicate can visit every row. */
+function matchBarsWithin({ startDay, endDay }: DaySpan) {
+  const minDate = fromDayNumber(startDay);
+  const maxDate = fromDayNumber(endDay);
+  return (row: GanttRow): boolean => {
+    if (row.kind === 'heading') {
+      return false;
+    }
+    const firstDate = row.record.startDate ?? row.record.dueDate;
+    return (
+      firstDate !== null &&
+      firstDate <= maxDate &&
+      (row.record.dueDate ?? firstDate) >= minDate
+    );
+  };
+}
+
 /**
- * Keeps `position` if it shows a bar. Otherwise it moves vertically to the first
- * row with a bar on the visible days, so a long plan does not show an empty grid.
+ * Keeps `position` if it shows a bar. Otherwise it moves vertically to the first task
+ * from the centre date on, or else to any visible bar, so a long plan shows no empty grid.
  */
 export function moveToRowsWithBars(
   position: ScrollPosition,
@@ -124,27 +136,19 @@ export function moveToRowsWithBars(
   metrics: GanttMetrics,
 ): ScrollPosition {
   const visibleDays = getVisibleDays(position.centerDay, metrics);
-  const firstVisibleDate = fromDayNumber(visibleDays.startDay);
-  const lastVisibleDate = fromDayNumber(visibleDays.endDay);
-
-  // Compares the date strings, because this can visit every row.
-  function hasVisibleBar(row: GanttRow): boolean {
-    if (row.kind === 'heading') {
-      return false;
-    }
-    const firstDate = row.record.startDate ?? row.record.dueDate;
-    return (
-      firstDate !== null &&
-      firstDate <= lastVisibleDate &&
-      (row.record.dueDate ?? firstDate) >= firstVisibleDate
-    );
-  }
-
+  const hasVisibleBar = matchBarsWithin(visibleDays);
   const bottomRow =
     position.topRow + metrics.timelineHeight / metrics.rowHeight;
   if (rows.slice(Math.ceil(position.topRow), bottomRow).some(hasVisibleBar)) {
     return position;
   }
-  const rowIndex = rows.findIndex(hasVisibleBar);
+  const hasUpcomingBar = matchBarsWithin({
+    ...visibleDays,
+    startDay: Math.floor(position.centerDay),
+  });
+  const taskIndex = rows.findIndex(
+    row => row.kind === 'task' && hasUpcomingBar(row),
+  );
+  const rowIndex = taskIndex === -1 ? rows.findIndex(hasVisibleBar) : taskIndex;
   return rowIndex === -1 ? position : { ...position, topRow: rowIndex };
 }

@@ -1,12 +1,15 @@
-import { withDecay, type SharedValue } from 'react-native-reanimated';
+import {
+  Easing,
+  ReduceMotion,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { calculateMomentum } from '../domain/momentum';
 import { clampPosition } from '../domain/scrollTargets';
 import type { GestureContext } from './gestureContext';
 
 /** A movement this many times larger on one axis scrolls that axis only. */
 const AXIS_LOCK_RATIO = 3;
-
-/** In points a second. A slower release stops at once, so the next tap counts. */
-const MIN_MOMENTUM_VELOCITY = 50;
 
 /** Drops the sideways drift of a thumb, which moves in an arc. */
 function removeDrift(value: number, crossAxisValue: number): number {
@@ -34,21 +37,36 @@ export function scrollBy(
   topRow.set(position.topRow);
 }
 
+// `withDecay` slows down once per frame, so it would travel less on a 120 Hz screen.
 function startAxisMomentum(
   offset: SharedValue<number>,
-  velocity: number,
+  fingerVelocity: number,
   pointsPerUnit: number,
-  limits: [min: number, max: number],
+  [minOffset, maxOffset]: [number, number],
   momentumCount: SharedValue<number>,
 ) {
   'worklet';
-  if (Math.abs(velocity) < MIN_MOMENTUM_VELOCITY) {
+  const momentum = calculateMomentum(
+    -fingerVelocity,
+    (minOffset - offset.get()) * pointsPerUnit,
+    (maxOffset - offset.get()) * pointsPerUnit,
+  );
+  if (momentum === null) {
     return;
   }
   momentumCount.set(momentumCount.get() + 1);
   offset.set(
-    withDecay({ velocity: -velocity / pointsPerUnit, clamp: limits }, () =>
-      momentumCount.set(momentumCount.get() - 1),
+    withTiming(
+      offset.get() + momentum.distance / pointsPerUnit,
+      {
+        duration: momentum.durationMilliseconds,
+        easing: Easing.out(Easing.cubic),
+        // The system's scroll views also keep their momentum with reduced motion.
+        reduceMotion: ReduceMotion.Never,
+      },
+      () => {
+        momentumCount.set(momentumCount.get() - 1);
+      },
     ),
   );
 }

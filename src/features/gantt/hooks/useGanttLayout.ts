@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GanttZoom } from '../../../shared/domain/settings';
+import { useHasLargeText } from '../../../shared/ui';
 import { splitHeight } from '../domain/heightSplit';
 import {
   calculateHeaderHeight,
@@ -31,7 +32,9 @@ export function useGanttLayout(
   const [isListExpanded, setIsListExpanded] = useState(false);
 
   const rowHeight = calculateRowHeight(fontScale);
-  const listRowHeight = rowHeight + UNSCHEDULED_CARD_PADDING;
+  // With large text, a card puts its action below its title.
+  const listRowHeight =
+    (useHasLargeText() ? 2 : 1) * rowHeight + UNSCHEDULED_CARD_PADDING;
   const listHeaderHeight =
     unscheduledItems.length > 0 ? UNSCHEDULED_HEADER_HEIGHT : 0;
   const { chartHeight, isListVisible, isExpandable } = splitHeight(

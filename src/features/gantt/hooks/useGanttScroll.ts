@@ -30,8 +30,8 @@ export interface GanttScroll {
     target: Partial<ScrollPosition>,
     options?: { isAnimated?: boolean },
   ) => void;
-  /** Call before a zoom change, so that its first render mounts the right days. */
-  syncMountedWindow: () => void;
+  /** Also centres the mounted window, so that the first render at a new zoom has the right days. */
+  stopScrolling: () => void;
 }
 
 function countScreensBetween(
@@ -103,10 +103,12 @@ export function useGanttScroll(
   // An edit or a taller viewport can leave the position outside the new bounds.
   useEffect(() => scrollTo({}), [scrollTo]);
 
-  const syncMountedWindow = useCallback(
-    () => setMountedPosition(getPosition()),
-    [getPosition],
-  );
+  const stopScrolling = useCallback(() => {
+    const position = getPosition();
+    centerDay.set(position.centerDay);
+    topRow.set(position.topRow);
+    setMountedPosition(position);
+  }, [getPosition, centerDay, topRow]);
 
   return {
     centerDay,
@@ -114,6 +116,6 @@ export function useGanttScroll(
     mountedWindow,
     getPosition,
     scrollTo,
-    syncMountedWindow,
+    stopScrolling,
   };
 }

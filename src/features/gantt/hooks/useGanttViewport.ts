@@ -46,7 +46,7 @@ export function useGanttViewport(
   }
 
   const scroll = useGanttScroll(getOpeningPosition, metrics, bounds);
-  const { getPosition, scrollTo, syncMountedWindow } = scroll;
+  const { getPosition, scrollTo, stopScrolling } = scroll;
 
   const scrollToToday = useCallback(() => {
     const centerDay = getCenterDayForToday(todayDay, projectSpan, metrics);
@@ -56,10 +56,10 @@ export function useGanttViewport(
 
   const changeZoom = useCallback(
     (newZoom: GanttZoom) => {
-      syncMountedWindow();
+      stopScrolling();
       setZoom(newZoom);
     },
-    [syncMountedWindow, setZoom],
+    [stopScrolling, setZoom],
   );
 
   return { layout, bounds, scroll, zoom, changeZoom, scrollToToday };

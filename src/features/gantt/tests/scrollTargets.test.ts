@@ -190,6 +190,7 @@ describe('moveToRowsWithBars', () => {
   it.each([
     ['keeps the rows when one of them has a visible bar', '2005-03-05', 0],
     ['moves to the first row with a visible bar', '2030-03-05', 30],
+    ['moves to a visible bar before the centre date', '2030-03-15', 30],
     ['keeps the rows when no row has a visible bar', '2030-09-05', 0],
   ])('%s', (_name, centerDate, expectedTopRow) => {
     const position = { centerDay: parseDay(centerDate), topRow: 0 };
