@@ -3,6 +3,7 @@ import { BackHandler } from 'react-native';
 import { App } from '../src/app/App';
 import { applyFontScale } from './browser/fontScale';
 import { shouldShowPhoneFrame, showPhoneFrame } from './browser/phoneFrame';
+import { supportSubmitBehavior } from './browser/submitBehavior';
 import { convertWheelToDrag } from './browser/wheelToDrag';
 import { getElement } from './dom';
 import { getParameter, validateParameters } from './parameters';
@@ -12,6 +13,7 @@ function adaptBrowser() {
   // react-native-modal subscribes, and react-native-web logs an error for it.
   BackHandler.addEventListener = () => ({ remove() {} });
   convertWheelToDrag();
+  supportSubmitBehavior();
   document.body.classList.toggle('phone-insets', !!getParameter('insets'));
   const fontScale = getParameter('fontScale');
   if (fontScale) {

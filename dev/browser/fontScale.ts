@@ -1,4 +1,3 @@
-import type { ReactNode, Ref } from 'react';
 import {
   Dimensions,
   StyleSheet,
@@ -6,13 +5,17 @@ import {
   TextInput,
   type TextProps,
 } from 'react-native';
+import { transformProps } from './transformProps';
 
-/** react-native-web builds Text and TextInput with `forwardRef`. */
-interface ForwardRefComponent {
-  render(props: TextProps, ref: Ref<unknown>): ReactNode;
-}
+type ScalableProps = Pick<
+  TextProps,
+  'style' | 'allowFontScaling' | 'maxFontSizeMultiplier'
+>;
 
-function scaleTextProps(props: TextProps, fontScale: number): TextProps {
+function scaleTextProps<Props extends ScalableProps>(
+  props: Props,
+  fontScale: number,
+): Props {
   const { fontSize, lineHeight } = StyleSheet.flatten(props.style);
   const maxScale =
     props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
@@ -26,12 +29,8 @@ function scaleTextProps(props: TextProps, fontScale: number): TextProps {
 
 /** Simulates the system's font size setting, which react-native-web lacks. */
 export function applyFontScale(fontScale: number) {
-  const components = [Text, TextInput] as unknown as ForwardRefComponent[];
-  for (const component of components) {
-    const { render } = component;
-    component.render = (props, ref) =>
-      render(scaleTextProps(props, fontScale), ref);
-  }
+  transformProps(Text, props => scaleTextProps(props, fontScale));
+  transformProps(TextInput, props => scaleTextProps(props, fontScale));
 
   const reportFontScale = () => {
     Dimensions.get('window').fontScale = fontScale;

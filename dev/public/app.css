@@ -46,6 +46,22 @@ svg {
   outline: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* The app draws the arrow of a select input. */
+select {
+  appearance: none;
+  text-overflow: ellipsis;
+}
+
+/* This matches Text and TextInput. Yoga gives them no automatic minimum width. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+
 /* A phone's scroll indicators take no width. */
 * {
   scrollbar-width: none;

@@ -46,7 +46,7 @@
 
     <template id="file-chooser">
       <label class="file-chooser stand-in" hidden>
-        Preview: open a file with Jotline
+        Open file…
         <input type="file" />
       </label>
     </template>

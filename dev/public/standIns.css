@@ -74,13 +74,18 @@ dialog.stand-in {
 
 .file-chooser {
   position: fixed;
-  inset: auto 0 0;
-  padding: 12px 20px 24px;
-  border-top: 1px dashed #94a3b8;
+  inset: 6px 12px auto auto;
+  padding: 9px 12px;
+  border: 1px dashed #94a3b8;
+  border-radius: 12px;
   font-size: 14px;
-  text-align: center;
-  text-decoration: underline;
   cursor: pointer;
+
+  .phone-insets & {
+    @media (orientation: portrait) {
+      top: 53px;
+    }
+  }
 
   input {
     position: absolute;

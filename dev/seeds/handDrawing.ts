@@ -9,6 +9,8 @@ import type { Random } from './random';
 /** A stroke before wobble. `path` is pairs of coordinates: `x,y x,y`. */
 export type Shape = [color: string, path: string, width?: StrokeWidth];
 
+// A path with more corners is drawn as a smooth curve.
+const MAX_POLYLINE_CORNER_COUNT = 5;
 const SAMPLE_SPACING = 12;
 const CORNER_JITTER = 1.5;
 const MAX_BOW_PER_UNIT_OF_LENGTH = 0.035;
@@ -47,24 +49,37 @@ function sampleSegment(start: Point, end: Point, random: Random): Point[] {
   });
 }
 
-function drawStroke([color, path, width = 5]: Shape, random: Random): Stroke {
-  const pairs = path.split(' ');
-  // Jitter on the many close corners of a curve would look like noise.
-  const jitter = pairs.length > 8 ? 0 : CORNER_JITTER;
-  const corners = pairs.map(
-    pair =>
-      pair
-        .split(',')
-        .map(
-          text => Number(text) + jitter * (2 * random.nextFraction() - 1),
-        ) as Point,
-  );
-  const points = corners.flatMap((corner, index) => {
-    const previousCorner = corners[index - 1];
-    return previousCorner
-      ? sampleSegment(previousCorner, corner, random)
-      : [corner];
+/** One pass of Chaikin's corner cutting. */
+function cutCorners(corners: Point[]): Point[] {
+  return corners.flatMap(([x, y], index): Point[] => {
+    const neighbours = [corners[index - 1], corners[index + 1]];
+    return neighbours.map(neighbour =>
+      neighbour
+        ? [(3 * x + neighbour[0]) / 4, (3 * y + neighbour[1]) / 4]
+        : [x, y],
+    );
   });
+}
+
+function samplePolyline(corners: Point[], random: Random): Point[] {
+  const addJitter = (value: number) =>
+    value + CORNER_JITTER * (2 * random.nextFraction() - 1);
+  return corners
+    .map(([x, y]): Point => [addJitter(x), addJitter(y)])
+    .flatMap((corner, index, jitteredCorners) => {
+      const start = jitteredCorners[index - 1];
+      return start ? sampleSegment(start, corner, random) : [corner];
+    });
+}
+
+function drawStroke([color, path, width = 5]: Shape, random: Random): Stroke {
+  const corners = path
+    .split(' ')
+    .map(pair => pair.split(',').map(Number) as Point);
+  const points =
+    corners.length > MAX_POLYLINE_CORNER_COUNT
+      ? cutCorners(cutCorners(corners))
+      : samplePolyline(corners, random);
   const roundCoordinate = (value: number) => Math.round(value * 10) / 10;
   return {
     color,
