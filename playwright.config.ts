@@ -25,8 +25,7 @@ export default defineConfig({
     : {
         command: 'node dev/server.js --release',
         env: { PORT: port },
-        // The bundle answers when the build is complete.
-        url: `${baseURL}/preview.js`,
+        url: baseURL,
         timeout: 600_000,
       },
 });

@@ -62,6 +62,15 @@ select {
   min-width: 0;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. With `display: none`, its list
+ * would measure each row as 0 high, mount all of them and lose its scroll position.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone's scroll indicators take no width. */
 * {
   scrollbar-width: none;
