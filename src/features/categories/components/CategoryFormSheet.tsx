@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Category } from '../../../shared/domain/entities';
 import { MAX_CATEGORY_NAME_LENGTH } from '../../../shared/domain/limits';
 import { Field, FormSheet, TextField } from '../../../shared/forms';
@@ -8,6 +9,7 @@ import {
   CATEGORY_COLORS,
   ColorPicker,
   ConfirmationSheet,
+  MIN_TOUCH_SIZE,
   useSheet,
 } from '../../../shared/ui';
 import type { CategoryValues } from '../domain/categorySchema';
@@ -29,12 +31,14 @@ function ColorField() {
   const label = t('categories.form.color');
   return (
     <Field label={label}>
-      <ColorPicker
-        label={label}
-        palette={CATEGORY_COLORS}
-        value={field.value}
-        onChange={field.onChange}
-      />
+      <View style={styles.swatches}>
+        <ColorPicker
+          label={label}
+          palette={CATEGORY_COLORS}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </View>
     </Field>
   );
 }
@@ -110,3 +114,12 @@ export function CategoryFormSheet({
   }
   return query.data && <CategoryForm source={query.data} {...callbacks} />;
 }
+
+const styles = StyleSheet.create({
+  // On a narrow phone the row extends into the sheet's margins instead of wrapping.
+  swatches: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: Object.keys(CATEGORY_COLORS).length * MIN_TOUCH_SIZE,
+  },
+});

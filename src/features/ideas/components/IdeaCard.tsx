@@ -19,8 +19,6 @@ import { SketchView } from '../../sketch';
 import { KIND_APPEARANCES } from './kindAppearances';
 import { StatusBadge } from './StatusBadge';
 
-const THUMBNAIL_SIZE = 76;
-
 interface IdeaCardProps {
   idea: IdeaSummary;
   category: Category | undefined;
@@ -96,8 +94,10 @@ const useStyles = createThemedStyles(colors => ({
     marginTop: 8,
   },
   thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
+    alignSelf: 'flex-start',
+    width: '23%',
+    maxWidth: 76,
+    aspectRatio: 1,
     borderRadius: RADII.input,
     borderWidth: 1,
     borderColor: colors.border,

@@ -50,13 +50,11 @@ export function IdeaProperties({ idea }: { idea: Idea }) {
           {formatTimestamp(idea.createdAt, formatDate)}
         </AppText>
       </PropertyRow>
-      {idea.updatedAt !== idea.createdAt && (
-        <PropertyRow icon={Clock} label={t('ideas.detail.edited')}>
-          <AppText variant="secondary">
-            {formatTimestamp(idea.updatedAt, formatDate)}
-          </AppText>
-        </PropertyRow>
-      )}
+      <PropertyRow icon={Clock} label={t('ideas.detail.edited')}>
+        <AppText variant="secondary">
+          {formatTimestamp(idea.updatedAt, formatDate)}
+        </AppText>
+      </PropertyRow>
     </CardGroup>
   );
 }

@@ -1,8 +1,15 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { IdeaFilter } from '../../../shared/ports/repository';
-import { Button, EmptyState, Illustration, Skeleton } from '../../../shared/ui';
+import {
+  Button,
+  EmptyState,
+  FLOATING_BUTTON_CLEARANCE,
+  Illustration,
+  Skeleton,
+} from '../../../shared/ui';
 
 interface NoMatchesStateProps {
   /** The filter that no idea matches. */
@@ -39,6 +46,7 @@ export function NoMatchesState({
               : t('ideas.filter.showAll')
           }
           onPress={hasCategory ? onClearCategory : onClearSearch}
+          style={styles.action}
         />
       </EmptyState>
     );
@@ -58,6 +66,7 @@ export function NoMatchesState({
           variant="secondaryAccent"
           label={t('ideas.filter.showAll')}
           onPress={onClearCategory}
+          style={styles.action}
         />
       </EmptyState>
     );
@@ -65,3 +74,7 @@ export function NoMatchesState({
   // The count already includes the first idea, and its page is still being read.
   return <Skeleton />;
 }
+
+const styles = StyleSheet.create({
+  action: { marginBottom: FLOATING_BUTTON_CLEARANCE },
+});
