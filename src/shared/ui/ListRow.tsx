@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { SPACING } from './theme/tokens';
+import { useHasLargeText } from './theme/useLayout';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
@@ -32,10 +33,12 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps) {
   const hasSubtitle = subtitle !== undefined;
+  // Large text needs the width that the icon tile takes.
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable {...touchableProps} style={[styles.row, touchableProps.style]}>
       {leading}
-      {icon && (
+      {icon && !hasLargeText && (
         <IconTile
           icon={icon}
           size={hasSubtitle ? 44 : 32}
