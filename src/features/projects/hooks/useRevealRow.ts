@@ -2,14 +2,14 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-// Room for a second line of text or an error message below the row.
-const BOTTOM_MARGIN = 56;
+// Small enough to keep the row below an Undo toast.
+const BOTTOM_MARGIN = 16;
 
 /**
- * Scrolls the row at `rowIndex` into view when that index changes and when the
+ * Scrolls the row at `rowIndex` into view when it moves or grows, and when the
  * keyboard shrinks the list. A negative `rowIndex` reveals nothing.
  */
-export function useRevealRow<Row>(rowIndex: number) {
+export function useRevealRow<Row>(rowIndex: number, rowHeight: number) {
   const listRef = useRef<FlashListRef<Row>>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
 
@@ -19,13 +19,12 @@ export function useRevealRow<Row>(rowIndex: number) {
     if (!list || !layout || viewportHeight === 0) {
       return;
     }
-    const rowBottom = list.getFirstItemOffset() + layout.y + layout.height;
-    const margin = Math.min(BOTTOM_MARGIN, viewportHeight / 4);
-    const offset = rowBottom + margin - viewportHeight;
+    const rowBottom = list.getFirstItemOffset() + layout.y + rowHeight;
+    const offset = rowBottom + BOTTOM_MARGIN - viewportHeight;
     if (offset > list.getAbsoluteLastScrollOffset()) {
       list.scrollToOffset({ offset, animated: true });
     }
-  }, [rowIndex, viewportHeight]);
+  }, [rowIndex, rowHeight, viewportHeight]);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent) {
     setViewportHeight(nativeEvent.layout.height);

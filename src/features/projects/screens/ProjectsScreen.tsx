@@ -36,6 +36,7 @@ export function ProjectsScreen() {
   const [status, setStatus] = useState<ProjectStatus>('active');
   const query = useProjectList(status);
   const list = query.isError ? undefined : query.data;
+  const hasProjects = list !== undefined && list.summaries.length > 0;
 
   function openNewProjectForm() {
     navigation.navigate('ProjectForm', {});
@@ -45,9 +46,9 @@ export function ProjectsScreen() {
     <Screen>
       <TabHeader
         title={t('app.tabs.projects')}
-        // A blank line keeps the filter still while the count is unknown.
+        // A blank line keeps the filter still while there is no count.
         subtitle={
-          list
+          hasProjects
             ? t(COUNT_KEYS[list.status], { count: list.summaries.length })
             : ' '
         }
@@ -66,7 +67,7 @@ export function ProjectsScreen() {
           }}
         />
       )}
-      {list && list.summaries.length > 0 && (
+      {hasProjects && (
         <>
           <FlashList
             key={list.status}

@@ -1,19 +1,23 @@
-import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { createThemedStyles, RADII } from '../../../../shared/ui';
 
-interface CardSegmentProps extends PropsWithChildren {
+interface CardSegmentProps extends Pick<ViewProps, 'children' | 'onLayout'> {
   isFirst: boolean;
   isLast?: boolean;
 }
 
 /** One row of a card whose rows are separate cells of a virtualised list. */
-export function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
+export function CardSegment({
+  isFirst,
+  isLast,
+  ...viewProps
+}: CardSegmentProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {children}
-    </View>
+    <View
+      {...viewProps}
+      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+    />
   );
 }
 

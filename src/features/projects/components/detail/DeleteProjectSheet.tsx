@@ -6,6 +6,7 @@ import { ConfirmationSheet, type SheetController } from '../../../../shared/ui';
 import { deleteProject } from '../../application/projectUseCases';
 import { describeContents } from '../../domain/describeContents';
 import { joinParts } from '../../domain/joinParts';
+import { shortenTitle } from '../../domain/shortenTitle';
 
 interface DeleteProjectSheetProps {
   plan: Plan;
@@ -19,11 +20,11 @@ export function DeleteProjectSheet({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const deletion = useWrite(deleteProject);
-  const { id, title } = plan.project;
+  const title = shortenTitle(plan.project.title);
   const contents = describeContents(plan, t);
 
   function confirmDeletion() {
-    deletion.mutate(id, {
+    deletion.mutate(plan.project.id, {
       onSuccess: () => {
         navigation.goBack();
       },

@@ -16,7 +16,7 @@ import { getSectionTitle } from '../../domain/sectionTitle';
 import { usePlanRows } from '../../hooks/usePlanRows';
 import { useRevealRow } from '../../hooks/useRevealRow';
 import { useToggleTask } from '../../hooks/useToggleTask';
-import { AddTaskRow } from '../planning/AddTaskRow';
+import { AddTaskRow, type FocusedRow } from '../planning/AddTaskRow';
 import { EmptyPlanRow } from './EmptyPlanRow';
 import { ProjectOverview } from './ProjectOverview';
 import { SectionRow } from './SectionRow';
@@ -37,9 +37,12 @@ export function PlanList({ plan, onScroll }: PlanListProps) {
   const bottomInset = useSafeAreaInsets().bottom;
   const toggleTask = useToggleTask();
   const { rows, toggleSection } = usePlanRows(plan);
-  const [focusedRowKey, setFocusedRowKey] = useState<string | null>(null);
-  const focusedRowIndex = rows.findIndex(row => row.key === focusedRowKey);
-  const { listRef, handleLayout } = useRevealRow<PlanRow>(focusedRowIndex);
+  const [focusedRow, setFocusedRow] = useState<FocusedRow | null>(null);
+  const focusedRowIndex = rows.findIndex(row => row.key === focusedRow?.key);
+  const { listRef, handleLayout } = useRevealRow<PlanRow>(
+    focusedRowIndex,
+    focusedRow?.height ?? 0,
+  );
   const hasMilestones = plan.milestones.length > 0;
 
   const renderRow = useCallback(
@@ -75,7 +78,7 @@ export function PlanList({ plan, onScroll }: PlanListProps) {
               rowKey={row.key}
               milestone={row.milestone}
               isFirst={row.isFirst}
-              onFocusChange={setFocusedRowKey}
+              onFocusChange={setFocusedRow}
             />
           );
       }

@@ -15,6 +15,9 @@ import {
 import { useProgressText } from '../../hooks/useProgressText';
 import { StatusBadge } from '../StatusBadge';
 
+// A longer title would fill a small screen in the heading size.
+const MAX_HEADING_LENGTH = 50;
+
 interface ProjectSummaryBlockProps {
   project: Project;
   progress: Progress;
@@ -32,7 +35,12 @@ export function ProjectSummaryBlock({
   return (
     <View style={styles.block}>
       <View style={styles.heading}>
-        <AppText role="heading" variant="heading">
+        <AppText
+          role="heading"
+          variant={
+            project.title.length > MAX_HEADING_LENGTH ? 'cardTitle' : 'heading'
+          }
+        >
           {project.title}
         </AppText>
         <View style={styles.details}>

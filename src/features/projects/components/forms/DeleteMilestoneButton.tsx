@@ -9,6 +9,7 @@ import {
   type ConfirmationAction,
 } from '../../../../shared/ui';
 import { deleteMilestone } from '../../application/milestoneUseCases';
+import { shortenTitle } from '../../domain/shortenTitle';
 
 interface DeleteMilestoneButtonProps {
   milestone: Milestone;
@@ -17,11 +18,12 @@ interface DeleteMilestoneButtonProps {
 }
 
 export function DeleteMilestoneButton({
-  milestone: { id, title },
+  milestone,
   taskCount: count,
   onDeleted,
 }: DeleteMilestoneButtonProps) {
   const { t } = useTranslation();
+  const title = shortenTitle(milestone.title);
   const sheet = useSheet();
   const deletion = usePlanWrite(deleteMilestone, {
     buildUndoMessage: () => t('projects.deletion.done', { title }),
@@ -36,7 +38,7 @@ export function DeleteMilestoneButton({
       variant: shouldKeepTasks ? 'primary' : 'danger',
       onPress: () => {
         deletion.mutate(
-          { milestoneId: id, shouldKeepTasks },
+          { milestoneId: milestone.id, shouldKeepTasks },
           { onSuccess: onDeleted },
         );
       },

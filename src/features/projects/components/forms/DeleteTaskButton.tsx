@@ -4,6 +4,7 @@ import type { Task } from '../../../../shared/domain/entities';
 import { usePlanWrite } from '../../../../shared/query';
 import { Button } from '../../../../shared/ui';
 import { deleteTask } from '../../application/taskUseCases';
+import { shortenTitle } from '../../domain/shortenTitle';
 
 interface DeleteTaskButtonProps {
   task: Task;
@@ -14,7 +15,8 @@ interface DeleteTaskButtonProps {
 export function DeleteTaskButton({ task, onDeleted }: DeleteTaskButtonProps) {
   const { t } = useTranslation();
   const deletion = usePlanWrite(deleteTask, {
-    buildUndoMessage: () => t('projects.deletion.done', { title: task.title }),
+    buildUndoMessage: () =>
+      t('projects.deletion.done', { title: shortenTitle(task.title) }),
   });
   return (
     <Button

@@ -9,12 +9,17 @@ import { rowLayout } from '../detail/rowLayout';
 import { QuickAddInput } from './QuickAddInput';
 import { useQuickAddContext } from './QuickAddProvider';
 
+export interface FocusedRow {
+  key: string;
+  height: number;
+}
+
 interface AddTaskRowProps {
   rowKey: string;
   milestone: Milestone | null;
   isFirst: boolean;
-  /** Receives `rowKey` when the input gains focus, and null when it loses it. */
-  onFocusChange: (rowKey: string | null) => void;
+  /** Receives this row while its input has focus, and null afterwards. */
+  onFocusChange: (row: FocusedRow | null) => void;
 }
 
 /** The last row of a section: a button that turns into an input. */
@@ -27,6 +32,7 @@ export const AddTaskRow = memo(function AddTaskRow({
   const { t } = useTranslation();
   const quickAdd = useQuickAddContext();
   const [hasFocus, setHasFocus] = useState(false);
+  const [height, setHeight] = useState(0);
   const milestoneId = milestone?.id ?? null;
   const isSelected = quickAdd.milestoneId === milestoneId;
   const isFocused = isSelected && hasFocus;
@@ -37,14 +43,20 @@ export const AddTaskRow = memo(function AddTaskRow({
     if (!isFocused) {
       return undefined;
     }
-    onFocusChange(rowKey);
+    onFocusChange({ key: rowKey, height });
     return () => {
       onFocusChange(null);
     };
-  }, [isFocused, rowKey, onFocusChange]);
+  }, [isFocused, rowKey, height, onFocusChange]);
 
   return (
-    <CardSegment isFirst={isFirst} isLast>
+    <CardSegment
+      isFirst={isFirst}
+      isLast
+      onLayout={({ nativeEvent }) => {
+        setHeight(nativeEvent.layout.height);
+      }}
+    >
       {isOpen ? (
         <QuickAddInput
           autoFocus={isFocused}

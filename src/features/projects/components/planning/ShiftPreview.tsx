@@ -29,8 +29,8 @@ export function ShiftPreview({ result }: { result: ShiftResult }) {
   if (!oldItem || !newItem) {
     return null;
   }
-  const oldDates = formatRange(oldItem, { shouldIncludeYear: true });
-  const newDates = formatRange(newItem, { shouldIncludeYear: true });
+  const oldDates = formatRange(oldItem, { shouldIncludeYear: true }) ?? '';
+  const newDates = formatRange(newItem, { shouldIncludeYear: true }) ?? '';
   const contents = describeContents(change.after, t);
   const explanation = joinParts(
     [

@@ -1,5 +1,6 @@
 export const projects = {
   new: 'Neues Projekt',
+  added: '„{{title}}“ hinzugefügt',
   noDates: 'Keine Termine',
   status: {
     label: 'Status',

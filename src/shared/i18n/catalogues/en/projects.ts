@@ -1,5 +1,6 @@
 export const projects = {
   new: 'New project',
+  added: '“{{title}}” added',
   noDates: 'No dates',
   status: {
     label: 'Status',

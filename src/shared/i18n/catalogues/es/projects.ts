@@ -1,5 +1,6 @@
 export const projects = {
   new: 'Nuevo proyecto',
+  added: 'Se ha añadido «{{title}}»',
   noDates: 'Sin fechas',
   status: {
     label: 'Estado',

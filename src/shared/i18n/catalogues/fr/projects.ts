@@ -1,5 +1,6 @@
 export const projects = {
   new: 'Nouveau projet',
+  added: '« {{title}} » a été ajouté',
   noDates: 'Aucune date',
   status: {
     label: 'Statut',
