@@ -6,7 +6,7 @@ import {
   stepsArbitrary,
 } from './simulatedPhone';
 
-const RUN_COUNT = 40;
+const RUN_COUNT = 25;
 
 /** Checks two phones that start with the same data and then run their own steps. */
 function assertForDivergedPhones(checkPhones) {

@@ -41,17 +41,15 @@ function RecordCountRow({
       style={styles.row}
     >
       {!hasLargeText && <IconTile icon={icon} size={32} />}
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText>{t(nameKey)}</AppText>
-          <AppText weight="semibold">{countText}</AppText>
-        </View>
+      <View style={hasLargeText ? styles.largeText : styles.text}>
+        <AppText>{t(nameKey)}</AppText>
         {detail !== undefined && (
           <AppText variant="secondary" color="textMuted">
             {detail}
           </AppText>
         )}
       </View>
+      <AppText weight="semibold">{countText}</AppText>
     </View>
   );
 }
@@ -81,15 +79,12 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.gap,
+    flexWrap: 'wrap',
+    columnGap: SPACING.gap,
     paddingHorizontal: SPACING.card,
     paddingVertical: 8,
   },
   text: { flex: 1 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.gap,
-  },
+  // The count moves to the next line when both do not fit.
+  largeText: { flexGrow: 1, maxWidth: '100%' },
 });

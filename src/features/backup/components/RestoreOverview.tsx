@@ -71,7 +71,8 @@ export function RestoreOverview({
   }
 
   return (
-    <ScreenScrollView>
+    // The key scrolls each stage to its heading.
+    <ScreenScrollView key={stage}>
       <Introduction
         icon={icon}
         tone={tone}

@@ -15,7 +15,7 @@ import {
 const ID_PATTERN = /^[\w-]{1,64}$/;
 const COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 const TIMESTAMP_PATTERN =
-  /^(\d{4}-\d\d-\d\d)T\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
+  /^(\d{4}-\d\d-\d\d)[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:?\d\d)$/;
 // Far beyond any canvas, and low enough that no drawing arithmetic overflows.
 const MAX_COORDINATE = 100_000;
 
@@ -35,17 +35,24 @@ export function isInteger(value: unknown): value is number {
   return Number.isSafeInteger(value);
 }
 
+/** Date.parse is specified only for a T before the time and a colon in the offset. */
+function parseInstant(text: string): number {
+  return Date.parse(
+    text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  );
+}
+
 /** Accepts an ISO 8601 instant with any UTC offset. */
 export function isInstant(value: unknown): value is string {
   return (
     typeof value === 'string' &&
     isCalendarDate(TIMESTAMP_PATTERN.exec(value)?.[1]) &&
-    !Number.isNaN(Date.parse(value))
+    !Number.isNaN(parseInstant(value))
   );
 }
 
 export function toTimestamp(instant: string): Timestamp {
-  return new Date(instant).toISOString();
+  return new Date(parseInstant(instant)).toISOString();
 }
 
 export function isEmailList(value: unknown): value is string[] {

@@ -21,8 +21,7 @@ export function useBackupExport() {
 
   return {
     exportBackup,
-    progress,
-    isPreparing: creation.isPending,
+    progress: creation.isPending ? progress : null,
     error: creation.error,
   };
 }

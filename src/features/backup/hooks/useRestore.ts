@@ -1,45 +1,50 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { queryKeys, useReadOnce, useWrite } from '../../../shared/query';
-import { inspectBackupFile } from '../application/inspectBackupFile';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWrite } from '../../../shared/query';
+import { showToast } from '../../../shared/ui';
 import { restoreBackup } from '../application/restoreBackup';
-import type { Backup } from '../domain/backupFormat';
-import type { OpenedFile } from './openedFileStore';
+import type { Records } from '../domain/backupFormat';
 
-/** Inspects the opened file on mount, and restores it on request. */
-export function useRestore({ id, file }: OpenedFile) {
+export function useRestore(records: Records) {
+  const { t } = useTranslation();
   const [progress, setProgress] = useState(0);
-  const inspection = useReadOnce(queryKeys.incomingBackup(id), repository =>
-    inspectBackupFile(repository, file, setProgress),
-  );
-  const write = useWrite(restoreBackup);
+  const write = useWrite(restoreBackup, { isErrorInline: true });
   // A ref, because a second tap can arrive before the next render.
   const isRestoringRef = useRef(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   // Every other screen would wait for the transaction, so Back does nothing until it ends.
   usePreventRemove(write.isPending, () => undefined);
 
-  function startRestore({ records }: Backup) {
+  async function runRestore() {
     if (isRestoringRef.current) {
       return;
     }
     isRestoringRef.current = true;
     setProgress(0);
-    write.mutate(
-      { records, onProgress: setProgress },
-      {
-        onSettled: () => {
-          isRestoringRef.current = false;
-        },
-      },
-    );
+    try {
+      await write.mutateAsync({ records, onProgress: setProgress });
+    } catch {
+      isRestoringRef.current = false;
+      // A second file has replaced the content that would show the failure.
+      if (!isMountedRef.current) {
+        showToast(t('common.saveError'));
+      }
+    }
   }
 
   return {
-    inspection,
-    progress,
-    startRestore,
-    isRestoring: write.isPending,
+    startRestore: () => void runRestore(),
+    progress: write.isPending ? progress : null,
+    hasFailed: write.isError,
     result: write.data,
   };
 }

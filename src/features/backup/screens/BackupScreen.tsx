@@ -1,25 +1,22 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Share from 'lucide-react-native/icons/share';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { queryKeys, useRead } from '../../../shared/query';
 import {
   AppText,
-  Button,
-  Card,
-  InlineMessage,
   QueryFallbackScreen,
   Screen,
-  ScreenFooter,
   ScreenHeader,
   ScreenScrollView,
   SectionLabel,
   SPACING,
 } from '../../../shared/ui';
 import { readRecordCounts } from '../application/readRecords';
+import { ActionFooter } from '../components/ActionFooter';
 import { buildExportErrorMessage } from '../components/errorMessages';
 import { Introduction } from '../components/Introduction';
-import { ProgressBar } from '../components/ProgressBar';
 import { RecordCountList } from '../components/RecordCountList';
 import { RestoreInstructions } from '../components/RestoreInstructions';
 import { MAX_BACKUP_MEGABYTES, sumCounts } from '../domain/backupFormat';
@@ -27,33 +24,33 @@ import { useBackupExport } from '../hooks/useBackupExport';
 
 function ExportFooter() {
   const { t } = useTranslation();
-  const { exportBackup, progress, isPreparing, error } = useBackupExport();
+  const { exportBackup, progress, error } = useBackupExport();
   return (
-    <ScreenFooter>
-      {error && (
-        <InlineMessage
-          kind="banner"
-          message={buildExportErrorMessage(t, error)}
-        />
-      )}
-      {isPreparing ? (
-        <ProgressBar label={t('backup.export.progress')} fraction={progress} />
-      ) : (
-        <Button
-          icon={Share}
-          label={t('backup.export.action')}
-          onPress={exportBackup}
-        />
-      )}
-    </ScreenFooter>
+    <ActionFooter
+      icon={Share}
+      label={t('backup.export.action')}
+      onPress={exportBackup}
+      progressLabel={t('backup.export.progress')}
+      progress={progress}
+      errorMessage={error && buildExportErrorMessage(t, error)}
+    />
   );
 }
 
-function Footnote({ children }: { children: string }) {
+interface SectionProps extends PropsWithChildren {
+  title: string;
+  footnote: string;
+}
+
+function Section({ title, footnote, children }: SectionProps) {
   return (
-    <AppText variant="secondary" color="textMuted">
+    <View style={styles.section}>
+      <SectionLabel>{title}</SectionLabel>
       {children}
-    </AppText>
+      <AppText variant="secondary" color="textMuted">
+        {footnote}
+      </AppText>
+    </View>
   );
 }
 
@@ -76,24 +73,28 @@ export function BackupScreen() {
           title={t('backup.introduction.title')}
           message={t('backup.introduction.message')}
         />
-        <SectionLabel>{t('backup.contents.title')}</SectionLabel>
-        {hasRecords ? (
-          <>
+        {hasRecords && (
+          <Section
+            title={t('backup.contents.title')}
+            footnote={t('backup.contents.note', {
+              megabytes: MAX_BACKUP_MEGABYTES,
+            })}
+          >
             <RecordCountList counts={countsQuery.data} />
-            <Footnote>
-              {t('backup.contents.note', { megabytes: MAX_BACKUP_MEGABYTES })}
-            </Footnote>
-          </>
-        ) : (
-          <Card>
-            <Footnote>{t('backup.contents.empty')}</Footnote>
-          </Card>
+          </Section>
         )}
-        <View style={styles.section}>
-          <SectionLabel>{t('backup.instructions.title')}</SectionLabel>
+        <Section
+          title={t('backup.instructions.title')}
+          footnote={t('backup.instructions.note')}
+        >
           <RestoreInstructions />
-          <Footnote>{t('backup.instructions.note')}</Footnote>
-        </View>
+        </Section>
+        {!hasRecords && (
+          <Section
+            title={t('backup.export.action')}
+            footnote={t('backup.contents.empty')}
+          />
+        )}
       </ScreenScrollView>
       {hasRecords && <ExportFooter />}
     </Screen>
@@ -101,5 +102,5 @@ export function BackupScreen() {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.gap, paddingTop: SPACING.gap },
+  section: { gap: SPACING.gap, paddingBottom: SPACING.gap },
 });

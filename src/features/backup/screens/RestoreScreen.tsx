@@ -2,21 +2,18 @@ import FileSearch from 'lucide-react-native/icons/file-search';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../../shared/navigation/routes';
 import {
-  Button,
   EmptyState,
   Illustration,
   QueryFallback,
   Screen,
-  ScreenFooter,
   ScreenHeader,
 } from '../../../shared/ui';
+import { AcceptedFile } from '../components/AcceptedFile';
 import { ProgressBar } from '../components/ProgressBar';
 import { RejectedFile } from '../components/RejectedFile';
-import { RestoreOverview } from '../components/RestoreOverview';
 import { BackupError } from '../domain/backupError';
-import { hasChanges } from '../domain/planRestore';
 import { useOpenedFile, type OpenedFile } from '../hooks/openedFileStore';
-import { useRestore } from '../hooks/useRestore';
+import { useBackupInspection } from '../hooks/useBackupInspection';
 
 function InspectionProgress({ fraction }: { fraction: number }) {
   const { t } = useTranslation();
@@ -40,57 +37,17 @@ interface RestoreContentProps {
 }
 
 function RestoreContent({ openedFile, onClose }: RestoreContentProps) {
-  const { t } = useTranslation();
-  const { inspection, progress, startRestore, isRestoring, result } =
-    useRestore(openedFile);
-
-  if (inspection.isPending) {
+  const { query, progress } = useBackupInspection(openedFile);
+  if (query.isPending) {
     return <InspectionProgress fraction={progress} />;
   }
-  if (inspection.isError) {
-    return inspection.error instanceof BackupError ? (
-      <RejectedFile error={inspection.error} onClose={onClose} />
-    ) : (
-      <QueryFallback query={inspection} />
-    );
+  if (query.isSuccess) {
+    return <AcceptedFile {...query.data} onClose={onClose} />;
   }
-
-  const { backup, summary } = inspection.data;
-  if (result || !hasChanges(summary)) {
-    return (
-      <>
-        <RestoreOverview
-          stage={result ? 'restored' : 'upToDate'}
-          createdAt={backup.createdAt}
-          summary={result ?? summary}
-        />
-        <ScreenFooter>
-          <Button label={t('common.done')} onPress={onClose} />
-        </ScreenFooter>
-      </>
-    );
-  }
-  return (
-    <>
-      <RestoreOverview
-        stage="confirmation"
-        createdAt={backup.createdAt}
-        summary={summary}
-      />
-      <ScreenFooter>
-        {isRestoring ? (
-          <ProgressBar
-            label={t('backup.restore.progress')}
-            fraction={progress}
-          />
-        ) : (
-          <Button
-            label={t('backup.restore.action')}
-            onPress={() => startRestore(backup)}
-          />
-        )}
-      </ScreenFooter>
-    </>
+  return query.error instanceof BackupError ? (
+    <RejectedFile error={query.error} onClose={onClose} />
+  ) : (
+    <QueryFallback query={query} />
   );
 }
 

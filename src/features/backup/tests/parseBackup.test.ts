@@ -33,6 +33,10 @@ describe('a backup that an editor saved again', () => {
       'timestamps with an offset',
       FIXTURE_TEXT.replaceAll('T08:00:00.000Z', 'T09:00:00+01:00'),
     ],
+    [
+      'timestamps with a space and a short offset',
+      FIXTURE_TEXT.replaceAll('T08:00:00.000Z', ' 09:00:00+0100'),
+    ],
   ])('parses the same with %s', async (_name, text) => {
     expect(await parseText(text)).toEqual(await parseText(FIXTURE_TEXT));
   });

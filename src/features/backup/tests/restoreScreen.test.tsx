@@ -175,6 +175,18 @@ describe('the arrival of a file', () => {
     expectHeading('No ideas yet');
   });
 
+  it('reports a failed restore that a second file has covered', async () => {
+    const { services, repository } = await renderAppWithFile(FIXTURE_TEXT);
+    void repository.runInTransaction(
+      () => new Promise(resolve => setTimeout(resolve, 2000)),
+    );
+    repository.failNextWrite();
+    await pressButton('Restore');
+    await openFile(services, 'Shopping list');
+    await advanceTime(2000);
+    expect(screen.getByText('Could not save. Try again.')).toBeOnTheScreen();
+  });
+
   it('ignores a slow first file once a second one has arrived', async () => {
     const { services } = await renderApp();
     const text = () =>

@@ -10,7 +10,7 @@ export const backup = {
     title: 'Inhalt der Sicherung',
     note: 'Eine Datei mit bis zu {{megabytes}} MB, ohne Entwürfe und Einstellungen. Sie ist nicht verschlüsselt, wähle also einen privaten Ort.',
     empty:
-      'Es gibt noch nichts zu sichern. Lege eine Idee oder ein Projekt an oder stelle eine Sicherung wieder her.',
+      'Es gibt noch nichts zu sichern. Lege zuerst eine Idee oder ein Projekt an.',
   },
   collections: {
     categories: 'Kategorien',
@@ -31,16 +31,17 @@ export const backup = {
   export: {
     action: 'Sicherung speichern',
     progress: 'Sicherung wird erstellt …',
-    failed: 'Die Sicherung konnte nicht erstellt werden. Versuche es erneut.',
+    failed:
+      'Die Sicherung konnte nicht erstellt werden. Versuch es noch einmal.',
     tooLarge:
-      'Deine Daten sind größer als die {{megabytes}} MB, die in eine Sicherung passen. Lösche einige große Skizzen oder Notizen und versuche es erneut.',
+      'Deine Daten sind größer als die {{megabytes}} MB, die in eine Sicherung passen. Lösche einige große Skizzen oder Notizen und versuch es noch einmal.',
     invalidRecord:
-      'Dieser Eintrag ließe sich nicht wiederherstellen: {{recordName}}. Bearbeite oder lösche ihn und versuche es erneut.',
+      'Dieser Eintrag ließe sich nicht wiederherstellen: {{recordName}}. Bearbeite oder lösche ihn und versuch es noch einmal.',
   },
   restore: {
     title: 'Wiederherstellen',
-    action: 'Wiederherstellen',
-    progress: 'Wird wiederhergestellt …',
+    action: 'Übernehmen',
+    progress: 'Wird übernommen …',
     contents: 'Sicherung vom {{date}}',
     inspection: {
       title: 'Sicherung wird geöffnet',
@@ -50,7 +51,7 @@ export const backup = {
     confirmation: {
       title: 'Diese Sicherung übernehmen?',
       message:
-        'Fehlende Einträge kommen hinzu, und von jedem Eintrag bleibt die neuere Version. Nichts wird gelöscht.',
+        'Fehlende Einträge kommen hinzu, ältere werden aktualisiert. Nichts wird gelöscht.',
     },
     upToDate: {
       title: 'Alles schon da',

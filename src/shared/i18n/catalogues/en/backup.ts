@@ -9,8 +9,7 @@ export const backup = {
   contents: {
     title: 'What a backup contains',
     note: 'One file of up to {{megabytes}} MB, without drafts or settings. It is not encrypted, so choose a private place for it.',
-    empty:
-      'There is nothing to back up yet. Add an idea or a project, or restore a backup.',
+    empty: 'There is nothing to back up yet. Add an idea or a project first.',
   },
   collections: {
     categories: 'Categories',
@@ -50,7 +49,7 @@ export const backup = {
     confirmation: {
       title: 'Restore this backup?',
       message:
-        'Missing entries are added, and the newer version of each entry is kept. Nothing is deleted.',
+        'Missing entries are added and older ones are updated. Nothing is deleted.',
     },
     upToDate: {
       title: 'Nothing to restore',

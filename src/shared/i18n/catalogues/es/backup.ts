@@ -9,8 +9,7 @@ export const backup = {
   contents: {
     title: 'Qué incluye la copia',
     note: 'Un solo archivo de hasta {{megabytes}} MB, sin borradores ni ajustes. No está cifrado, así que elige un lugar privado.',
-    empty:
-      'Aún no hay nada que guardar. Añade una idea o un proyecto, o restaura una copia de seguridad.',
+    empty: 'Aún no hay nada que guardar. Añade primero una idea o un proyecto.',
   },
   collections: {
     categories: 'Categorías',
@@ -50,7 +49,7 @@ export const backup = {
     confirmation: {
       title: '¿Restaurar esta copia?',
       message:
-        'Se añaden los elementos que faltan y se conserva la versión más reciente de cada uno. No se elimina nada.',
+        'Se añaden los elementos que faltan y se actualizan los más antiguos. No se elimina nada.',
     },
     upToDate: {
       title: 'Nada que restaurar',

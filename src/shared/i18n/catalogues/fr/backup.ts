@@ -10,7 +10,7 @@ export const backup = {
     title: 'Contenu de la sauvegarde',
     note: 'Un seul fichier de {{megabytes}} Mo au plus, sans brouillons ni réglages. Il n’est pas chiffré : choisissez un emplacement privé.',
     empty:
-      'Il n’y a encore rien à sauvegarder. Ajoutez une idée ou un projet, ou restaurez une sauvegarde.',
+      'Il n’y a encore rien à sauvegarder. Ajoutez d’abord une idée ou un projet.',
   },
   collections: {
     categories: 'Catégories',
@@ -50,7 +50,7 @@ export const backup = {
     confirmation: {
       title: 'Restaurer cette sauvegarde ?',
       message:
-        'Les éléments manquants sont ajoutés, et la version la plus récente de chacun est conservée. Rien n’est supprimé.',
+        'Les éléments manquants sont ajoutés et les plus anciens mis à jour. Rien n’est supprimé.',
     },
     upToDate: {
       title: 'Rien à restaurer',
