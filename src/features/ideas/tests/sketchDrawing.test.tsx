@@ -186,6 +186,18 @@ describe('point limit', () => {
     );
   });
 
+  it('reports a full sketch after the first warning was closed', async () => {
+    await openSavedSketch([buildZigzagStroke(4999)]);
+    await pressButton('Close');
+    expect(screen.queryByRole('alert')).toBeNull();
+
+    await tapCanvas([10, 10]);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /^This sketch is full\./,
+    );
+  });
+
   it('ends a stroke at the limit while the finger is still down', async () => {
     const { repository } = await openSavedSketch([buildZigzagStroke(4990)]);
 

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import {
   createThemedStyles,
   InlineMessage,
-  RADII,
   SPACING,
   STROKE_COLORS,
   useContentMargin,
@@ -12,6 +11,7 @@ import {
 import { getSketchCapacity } from '../domain/pointLimit';
 import type { ToolSettings } from '../domain/tools';
 import type { SketchHistoryController } from '../hooks/useSketchHistory';
+import { CapacityWarning } from './CapacityWarning';
 import { SketchCanvas } from './SketchCanvas';
 import { SketchToolbar } from './SketchToolbar';
 
@@ -20,11 +20,6 @@ const DEFAULT_SETTINGS: ToolSettings = {
   color: STROKE_COLORS.black,
   width: 5,
 };
-
-const CAPACITY_MESSAGE_KEYS = {
-  almostFull: 'sketch.capacity.almostFull',
-  full: 'sketch.capacity.full',
-} as const;
 
 interface SketchPadProps {
   history: SketchHistoryController;
@@ -38,6 +33,8 @@ export function SketchPad({ history, errorMessage }: SketchPadProps) {
   const paddingHorizontal = useContentMargin();
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
   const capacity = getSketchCapacity(history.strokes);
+  // The warning would cover strokes that the user wants to erase.
+  const isFreeingPoints = capacity === 'full' && settings.tool === 'eraser';
 
   return (
     <>
@@ -49,15 +46,12 @@ export function SketchPad({ history, errorMessage }: SketchPadProps) {
         />
         <View style={[styles.messages, { paddingHorizontal }]}>
           {errorMessage !== null && (
-            <InlineMessage kind="banner" message={errorMessage} />
-          )}
-          {capacity !== 'available' && (
-            <View style={styles.warning}>
-              <InlineMessage
-                kind="warning"
-                message={t(CAPACITY_MESSAGE_KEYS[capacity])}
-              />
+            <View style={styles.error}>
+              <InlineMessage kind="banner" message={errorMessage} />
             </View>
+          )}
+          {capacity !== 'available' && !isFreeingPoints && (
+            <CapacityWarning capacity={capacity} />
           )}
         </View>
       </View>
@@ -74,13 +68,7 @@ const useStyles = createThemedStyles(colors => ({
     left: 0,
     right: 0,
     gap: 8,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
-  warning: {
-    padding: SPACING.gap,
-    borderRadius: RADII.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  error: { pointerEvents: 'none' },
 }));

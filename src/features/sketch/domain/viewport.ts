@@ -23,6 +23,8 @@ export interface Viewport {
 const FILL_RATIO = 0.875;
 /** Keeps a dot or a short line from being enlarged to fill a cropped view. */
 const MIN_CROP_SIZE = 140;
+/** Each rotation can multiply the size of a sketch, and a backup admits only a bounded one. */
+const MAX_SKETCH_SIZE = 20_000;
 /** Covers the rounding of a point that was drawn on the edge of the canvas. */
 const EDGE_TOLERANCE = 0.1;
 
@@ -131,12 +133,19 @@ export function expandSketchToStrokes(sketch: Sketch): Sketch {
   const bounds = calculateStrokeBounds(sketch.strokes);
   const left = Math.min(Math.floor(bounds.x), 0);
   const top = Math.min(Math.floor(bounds.y), 0);
+  const width =
+    Math.max(Math.ceil(bounds.x + bounds.width), sketch.width) - left;
+  const height =
+    Math.max(Math.ceil(bounds.y + bounds.height), sketch.height) - top;
+  const scale = Math.min(MAX_SKETCH_SIZE / Math.max(width, height), 1);
   return {
-    width: Math.max(Math.ceil(bounds.x + bounds.width), sketch.width) - left,
-    height: Math.max(Math.ceil(bounds.y + bounds.height), sketch.height) - top,
+    width: Math.ceil(width * scale),
+    height: Math.ceil(height * scale),
     strokes: sketch.strokes.map(stroke => ({
       ...stroke,
-      points: stroke.points.map(([x, y]) => roundPoint([x - left, y - top])),
+      points: stroke.points.map(([x, y]) =>
+        roundPoint([(x - left) * scale, (y - top) * scale]),
+      ),
     })),
   };
 }

@@ -80,6 +80,26 @@ describe('expandSketchToStrokes', () => {
     expect(expandSketchToStrokes(sketch)).toBe(sketch);
   });
 
+  it('scales a sketch down to a size of 20,000', () => {
+    const strokes = [
+      buildStroke([
+        [100, 100],
+        [199_999, 100],
+      ]),
+    ];
+
+    expect(expandSketchToStrokes({ ...PORTRAIT, strokes })).toEqual({
+      width: 20_000,
+      height: 60,
+      strokes: [
+        buildStroke([
+          [10, 10],
+          [19_999.9, 10],
+        ]),
+      ],
+    });
+  });
+
   it('enlarges the sketch and moves every stroke by the same offset', () => {
     const strokes = [
       buildStroke([[100, 100]]),
