@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   createThemedStyles,
@@ -28,7 +27,6 @@ interface SketchPadProps {
 
 /** The canvas and its toolbar. Messages lie over the canvas, so that none resizes it. */
 export function SketchPad({ history, errorMessage }: SketchPadProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const paddingHorizontal = useContentMargin();
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
