@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Category } from '../../../shared/domain/entities';
@@ -23,15 +24,24 @@ export function CategoryFilter({
 }: CategoryFilterProps) {
   const { t } = useTranslation();
   const paddingHorizontal = useContentMargin();
+  const scrollViewRef = useRef<ScrollView>(null);
   const options: FilterOption[] = [
     { id: undefined, name: t('ideas.filter.all') },
     ...categories,
     { id: null, name: t('categories.uncategorised') },
   ];
 
+  // The filter can reset to All while that chip is scrolled out of view.
+  useEffect(() => {
+    if (categoryId === undefined) {
+      scrollViewRef.current?.scrollTo({ x: 0 });
+    }
+  }, [categoryId]);
+
   return (
     <View role="radiogroup" aria-label={t('ideas.filter.label')}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -52,7 +52,7 @@ export function IdeaActions({ idea, category }: IdeaDetail) {
       />
       <ConfirmationSheet
         controller={deleteSheet}
-        title={t('ideas.delete.title', { title: idea.title })}
+        title={t('ideas.delete.title')}
         message={
           idea.status === 'converted'
             ? t('ideas.delete.convertedMessage')

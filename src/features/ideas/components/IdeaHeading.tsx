@@ -24,7 +24,7 @@ export function IdeaHeading({ idea, category }: IdeaDetail) {
         <Touchable
           aria-label={t('ideas.detail.changeCategory', { name: categoryName })}
           onPress={categorySheet.open}
-          style={styles.categoryButton}
+          style={styles.badgeSlot}
         >
           <Badge
             label={categoryName}
@@ -32,7 +32,9 @@ export function IdeaHeading({ idea, category }: IdeaDetail) {
             trailingIcon={ChevronDown}
           />
         </Touchable>
-        <StatusBadge status={idea.status} />
+        <View style={styles.badgeSlot}>
+          <StatusBadge status={idea.status} />
+        </View>
       </View>
       <CategoryPickerSheet
         controller={categorySheet}
@@ -54,7 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
-  categoryButton: {
+  badgeSlot: {
     justifyContent: 'center',
     maxWidth: '100%',
     paddingVertical: 8,

@@ -36,6 +36,7 @@ function mergePages({ pages }: InfiniteData<IdeaResults>): IdeaResults {
 /** Reads the ideas that match, a page at a time. The previous results stay until the new ones arrive. */
 export function useIdeaPages({ categoryId, searchText }: IdeaFilter) {
   const repository = useRepository();
+  const isFocused = useIsFocused();
   // Texts with the same words share one query.
   const filter = {
     categoryId,
@@ -51,12 +52,15 @@ export function useIdeaPages({ categoryId, searchText }: IdeaFilter) {
     getNextPageParam: getNextCursor,
     select: mergePages,
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: isFocused,
   });
 
   function loadNextPage() {
-    // Without `cancelRefetch: false`, this would abort the refresh after a write.
-    void query.fetchNextPage({ cancelRefetch: false });
+    // A page read marks all pages as fresh, so it must not replace the refresh
+    // after a write, which is pending on a covered screen or already running.
+    if (isFocused && query.hasNextPage) {
+      void query.fetchNextPage({ cancelRefetch: false });
+    }
   }
 
   return { query, loadNextPage };

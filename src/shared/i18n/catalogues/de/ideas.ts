@@ -54,7 +54,7 @@ export const ideas = {
     openProject: 'Verknüpftes Projekt öffnen',
   },
   delete: {
-    title: '„{{title}}“ löschen?',
+    title: 'Diese Idee löschen?',
     message: 'Das lässt sich nicht rückgängig machen.',
     convertedMessage:
       'Das Projekt bleibt erhalten und behält die Idee so, wie sie bei der Umwandlung war.',

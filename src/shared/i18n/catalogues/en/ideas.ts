@@ -54,7 +54,7 @@ export const ideas = {
     openProject: 'Open linked project',
   },
   delete: {
-    title: 'Delete “{{title}}”?',
+    title: 'Delete this idea?',
     message: 'This cannot be undone.',
     convertedMessage:
       'The project stays, and keeps this idea as it was when you converted it.',

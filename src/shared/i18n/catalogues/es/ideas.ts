@@ -54,7 +54,7 @@ export const ideas = {
     openProject: 'Abrir proyecto vinculado',
   },
   delete: {
-    title: '¿Eliminar «{{title}}»?',
+    title: '¿Eliminar esta idea?',
     message: 'Esta acción no se puede deshacer.',
     convertedMessage:
       'El proyecto se conserva y guarda esta idea tal como estaba al convertirla.',

@@ -55,7 +55,7 @@ export const ideas = {
     openProject: 'Ouvrir le projet lié',
   },
   delete: {
-    title: 'Supprimer « {{title}} » ?',
+    title: 'Supprimer cette idée ?',
     message: 'Cette action est irréversible.',
     convertedMessage:
       'Le projet est conservé et garde cette idée telle qu’elle était lors de la conversion.',
