@@ -1,90 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { DraftSummary } from '../../shared/domain/draft';
-import { useDateFormatter } from '../../shared/i18n';
-import { useRootNavigation } from '../../shared/navigation/routes';
-import type { WriteContext } from '../../shared/ports/useCase';
-import { queryKeys, useReadOnce, useWrite } from '../../shared/query';
-import { AppText, Card, ConfirmationSheet, useSheet } from '../../shared/ui';
-import { openDraftForm } from './openDraftForm';
+import type { RepositoryReader } from '../../shared/ports/repository';
+import { queryKeys, useReadOnce } from '../../shared/query';
+import { DraftSheet } from './DraftSheet';
 
-const KIND_KEYS = {
-  note: 'app.drafts.kinds.note',
-  sketch: 'app.drafts.kinds.sketch',
-  category: 'app.drafts.kinds.category',
-  project: 'app.drafts.kinds.project',
-  milestone: 'app.drafts.kinds.milestone',
-  task: 'app.drafts.kinds.task',
-} as const;
-
-function deleteDraft({ transaction }: WriteContext, recordId: string) {
-  return transaction.drafts.deleteByRecordId(recordId);
+function listDrafts(repository: RepositoryReader) {
+  return repository.drafts.listSummaries();
 }
 
-interface DraftSheetProps {
-  draft: DraftSummary;
-  onAnswered: () => void;
+interface NextDraftSheetProps {
+  recordIds: readonly string[];
+  onAnswered: (recordId: string) => void;
 }
 
-function DraftSheet({ draft, onAnswered }: DraftSheetProps) {
-  const { t } = useTranslation();
-  const { formatTimestamp } = useDateFormatter();
-  const navigation = useRootNavigation();
-  const sheet = useSheet({ isInitiallyVisible: true });
-  const deletion = useWrite(deleteDraft);
-
-  return (
-    <ConfirmationSheet
-      controller={sheet}
-      icon={History}
-      tone="accent"
-      title={t('app.drafts.title')}
-      message={t('app.drafts.message')}
-      cancelLabel={t('app.drafts.later')}
-      onCancelled={onAnswered}
-      actions={[
-        {
-          label: t('app.drafts.continue'),
-          variant: 'primary',
-          onPress: () => {
-            openDraftForm(navigation, draft.target);
-            onAnswered();
-          },
-        },
-        {
-          label: t('app.drafts.discard'),
-          variant: 'danger',
-          onPress: () => {
-            deletion.mutate(draft.target.recordId);
-            onAnswered();
-          },
-        },
-      ]}
-    >
-      <Card>
-        <AppText weight="semibold" numberOfLines={2}>
-          {draft.title || t('app.drafts.untitled')}
-        </AppText>
-        <AppText variant="secondary" color="textMuted">
-          {`${t(KIND_KEYS[draft.target.kind])} · ${formatTimestamp(draft.updatedAt)}`}
-        </AppText>
-      </Card>
-    </ConfirmationSheet>
+/** Reads the drafts when it mounts, because another screen may have saved or removed some. */
+function NextDraftSheet({ recordIds, onAnswered }: NextDraftSheetProps) {
+  const { data: drafts } = useReadOnce(queryKeys.storedDrafts(), listDrafts);
+  const draft = drafts?.find(({ target }) =>
+    recordIds.includes(target.recordId),
   );
-}
-
-/** Offers the drafts that existed at launch, one at a time, while the tabs are in front. */
-export function DraftPrompt() {
-  const isFocused = useIsFocused();
-  const [draftIndex, setDraftIndex] = useState(0);
-  const { data: drafts } = useReadOnce(queryKeys.drafts(), repository =>
-    repository.drafts.listSummaries(),
-  );
-  const draft = drafts?.[draftIndex];
-
-  if (draft === undefined || !isFocused) {
+  if (draft === undefined) {
     return null;
   }
   return (
@@ -92,7 +27,32 @@ export function DraftPrompt() {
       key={draft.target.recordId}
       draft={draft}
       onAnswered={() => {
-        setDraftIndex(draftIndex + 1);
+        onAnswered(draft.target.recordId);
+      }}
+    />
+  );
+}
+
+/** Offers the drafts that existed at launch, one at a time, while the tabs are in front. */
+export function DraftPrompt() {
+  const isFocused = useIsFocused();
+  const [answeredIds, setAnsweredIds] = useState<string[]>([]);
+  const { data: drafts = [] } = useReadOnce(
+    queryKeys.launchDrafts(),
+    listDrafts,
+  );
+  const unansweredIds = drafts
+    .map(({ target }) => target.recordId)
+    .filter(recordId => !answeredIds.includes(recordId));
+
+  if (unansweredIds.length === 0 || !isFocused) {
+    return null;
+  }
+  return (
+    <NextDraftSheet
+      recordIds={unansweredIds}
+      onAnswered={recordId => {
+        setAnsweredIds([...answeredIds, recordId]);
       }}
     />
   );

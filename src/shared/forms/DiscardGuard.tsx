@@ -8,7 +8,7 @@ import { ConfirmationSheet, useSheet } from '../ui';
 import { useDiscardQuestion } from './useDiscardQuestion';
 import type { RecordForm, TitledValues } from './useRecordForm';
 
-/** Asks before a screen with a changed form is left. */
+/** Asks before a screen with a changed form is left. During a save, Back does nothing. */
 export function DiscardGuard<Values extends TitledValues>({
   form,
 }: {
@@ -18,7 +18,7 @@ export function DiscardGuard<Values extends TitledValues>({
   const sheet = useSheet();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(form.hasChanges, ({ data }) => {
+  usePreventRemove(form.hasChanges || form.isSaving, ({ data }) => {
     const phase = form.getPhase();
     if (phase === 'closed') {
       navigation.dispatch(data.action);

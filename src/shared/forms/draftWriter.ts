@@ -16,10 +16,12 @@ export function createDraftWriter(
   target: DraftTarget,
   runUseCase: UseCaseRunner,
 ) {
-  // Undefined: nothing to write. Null: the form is unchanged, so remove the draft.
-  let pendingContent: DraftContent | null | undefined;
+  // Null while the form is unchanged, which removes the draft.
+  let latestContent: DraftContent | null = null;
+  let hasUnwrittenContent = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isPaused = false;
+  let isDiscarded = false;
 
   function storeDraft(
     { transaction, now }: WriteContext,
@@ -33,16 +35,13 @@ export function createDraftWriter(
   function flush() {
     clearTimeout(timer);
     timer = undefined;
-    const content = pendingContent;
-    if (isPaused || content === undefined) {
+    if (isPaused || !hasUnwrittenContent) {
       return;
     }
-    pendingContent = undefined;
+    hasUnwrittenContent = false;
     // The form still holds the values, so a failure is retried at the next flush.
-    runUseCase(storeDraft, content).catch(() => {
-      if (pendingContent === undefined) {
-        pendingContent = content;
-      }
+    runUseCase(storeDraft, latestContent).catch(() => {
+      hasUnwrittenContent = true;
     });
   }
 
@@ -51,8 +50,11 @@ export function createDraftWriter(
 
     /** The delay runs from the first unwritten change, so steady typing cannot postpone it. */
     schedule(content: DraftContent | null) {
-      pendingContent = content;
-      timer ??= setTimeout(flush, WRITE_DELAY_MS);
+      if (!isDiscarded) {
+        latestContent = content;
+        hasUnwrittenContent = true;
+        timer ??= setTimeout(flush, WRITE_DELAY_MS);
+      }
     },
 
     /** Stops all writes, so that none can recreate the draft that Save removes. */
@@ -65,11 +67,13 @@ export function createDraftWriter(
       flush();
     },
 
+    /** Removes the draft, and ignores later changes. */
     discard() {
-      pendingContent = null;
+      isDiscarded = true;
       isPaused = false;
+      latestContent = null;
+      hasUnwrittenContent = true;
       flush();
-      isPaused = true;
     },
   };
 }

@@ -7,5 +7,7 @@ export { FormSheet } from './FormSheet';
 export { SaveButton } from './SaveButton';
 export { SelectInput } from './SelectInput';
 export { TextField } from './TextField';
+export { useDiscardQuestion } from './useDiscardQuestion';
+export { useDraftWriter } from './useDraftWriter';
 export { useFormSource, type FormSource } from './useFormSource';
 export { useRecordForm, type RecordForm } from './useRecordForm';

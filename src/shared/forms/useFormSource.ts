@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { createId } from '../domain/createId';
 import type { RepositoryReader } from '../ports/repository';
 import { queryKeys, useReadOnce } from '../query';
+import { selectDraftValues } from './draftValues';
 
 /** What a form starts from: the result of its loader, its record's id and any draft. */
 export type FormSource<Data> = Data & {
@@ -28,12 +29,14 @@ export function useFormSource<Data extends { record: object | null }>(
 
   return useReadOnce(queryKeys.formSource(formId), async repository => {
     const data = await load(repository, recordId);
-    const draftValues = await repository.drafts.findValues(recordId);
+    const storedValues = await repository.drafts.findValues(recordId);
     const isMissing =
-      requestedId !== undefined && !data?.record && !draftValues;
+      requestedId !== undefined && !data?.record && !storedValues;
     if (data === null || isMissing) {
       return null;
     }
+    const draftValues =
+      storedValues && selectDraftValues(storedValues, data.record !== null);
     return { ...data, recordId, draftValues };
   });
 }

@@ -1,17 +1,17 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
-import { AppState } from 'react-native';
 import type { AnyObjectSchema } from 'yup';
 import type { DraftTarget } from '../domain/draft';
 import type { UseCase } from '../ports/useCase';
-import { useUseCaseRunner, useWrite, type WriteOptions } from '../query';
-import { createDraftWriter } from './draftWriter';
+import { useWrite, type WriteOptions } from '../query';
+import { toStoredDraftValues } from './draftValues';
+import { useDraftWriter } from './useDraftWriter';
 
 /** A draft is listed under its `title`, or under its `name` for a category. */
 export type TitledValues = { title: string } | { name: string };
@@ -42,6 +42,10 @@ export interface RecordForm<Values extends TitledValues> {
 
 type FormPhase = 'editing' | 'saving' | 'closed';
 
+function getTitle(values: TitledValues): string {
+  return 'title' in values ? values.title : values.name;
+}
+
 /** The one form hook: validation, a single save, and the draft. */
 export function useRecordForm<Values extends TitledValues, Result>({
   target,
@@ -59,35 +63,38 @@ export function useRecordForm<Values extends TitledValues, Result>({
     } as DefaultValues<Values>,
     resolver: yupResolver(schema) as Resolver<Values>,
   });
-  const runUseCase = useUseCaseRunner();
-  const [draftWriter] = useState(() => createDraftWriter(target, runUseCase));
+  const draftWriter = useDraftWriter(target);
   // A ref, because a second tap can arrive before the next render.
   const phaseRef = useRef<FormPhase>('editing');
-  const isRestoredDraft = draftValues !== null;
   const { subscribe } = methods;
 
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true, isDirty: true, dirtyFields: true },
+        callback: ({ values, isDirty, dirtyFields = {} }) => {
+          draftWriter.schedule(
+            isDirty
+              ? {
+                  title: getTitle(values),
+                  values: toStoredDraftValues(values, dirtyFields),
+                }
+              : null,
+          );
+        },
+      }),
+    [subscribe, draftWriter],
+  );
+
+  // The first render needs the draft's values, but they count as changes.
+  const markDraftAsChanged = useEffectEvent(() => {
+    if (draftValues !== null) {
+      methods.resetDefaultValues(initialValues);
+    }
+  });
   useEffect(() => {
-    const unsubscribe = subscribe({
-      formState: { values: true, isDirty: true },
-      callback: ({ values, isDirty }) => {
-        const titledValues: TitledValues = values;
-        const title =
-          'title' in titledValues ? titledValues.title : titledValues.name;
-        draftWriter.schedule(
-          isDirty === true || isRestoredDraft ? { title, values } : null,
-        );
-      },
-    });
-    const appStateSubscription = AppState.addEventListener(
-      'change',
-      draftWriter.flush,
-    );
-    return () => {
-      unsubscribe();
-      appStateSubscription.remove();
-      draftWriter.flush();
-    };
-  }, [subscribe, draftWriter, isRestoredDraft]);
+    markDraftAsChanged();
+  }, []);
 
   const write = useWrite<Values, Result>(
     async (context, values) => {
@@ -103,26 +110,34 @@ export function useRecordForm<Values extends TitledValues, Result>({
     draftWriter.resume();
   }
 
-  function saveValues(values: Values) {
-    write.mutate(values, {
-      onSuccess: result => {
-        phaseRef.current = 'closed';
-        onSaved(result);
-      },
-      onError: resumeEditing,
-    });
+  function validateAndSave() {
+    const submittedJson = JSON.stringify(methods.getValues());
+
+    function finishSave(result: Result) {
+      // Input that arrived during the write would be lost when the form closes.
+      if (JSON.stringify(methods.getValues()) !== submittedJson) {
+        validateAndSave();
+        return;
+      }
+      phaseRef.current = 'closed';
+      onSaved(result);
+    }
+
+    void methods.handleSubmit(values => {
+      write.mutate(values, { onSuccess: finishSave, onError: resumeEditing });
+    }, resumeEditing)();
   }
 
   return {
     methods,
-    hasChanges: methods.formState.isDirty || isRestoredDraft,
+    hasChanges: methods.formState.isDirty,
     isSaving: write.isPending,
     hasSaveFailed: write.isError,
     submit() {
       if (phaseRef.current === 'editing') {
         phaseRef.current = 'saving';
         draftWriter.pause();
-        void methods.handleSubmit(saveValues, resumeEditing)();
+        validateAndSave();
       }
     },
     discard() {

@@ -19,5 +19,6 @@ export const queryKeys = {
   incomingBackup: (fileId: string) => ['incomingBackup', fileId],
   formSource: (formId: string) => ['formSource', formId],
   usedEmailAddresses: () => ['usedEmailAddresses'],
-  drafts: () => ['drafts'],
+  launchDrafts: () => ['launchDrafts'],
+  storedDrafts: () => ['storedDrafts'],
 };

@@ -29,7 +29,17 @@ export function usePlanWrite<Input>(
   const queryClient = useQueryClient();
   const undoWrite = useWrite(writePlanChange, {
     refreshQueries: refreshAfterPlanChange,
+    onFailed: undoChange => {
+      if (isOnlyPendingWrite()) {
+        offerUndo(t('common.saveError'), undoChange);
+      }
+    },
   });
+
+  /** A write that is queued behind the current one supersedes its Undo. */
+  function isOnlyPendingWrite() {
+    return queryClient.isMutating() === 1;
+  }
 
   function applyPrediction(change: PlanChange) {
     patchCachedPlan(queryClient, change);
@@ -42,11 +52,11 @@ export function usePlanWrite<Input>(
     };
   }
 
-  function offerUndo(message: string, change: PlanChange) {
+  function offerUndo(message: string, undoChange: PlanChange) {
     showToast(message, {
       label: t('common.undo'),
       onPress: () => {
-        undoWrite.mutate(invertPlanChange(change));
+        undoWrite.mutate(undoChange);
       },
     });
   }
@@ -57,9 +67,8 @@ export function usePlanWrite<Input>(
       predictChange && (input => applyPrediction(predictChange(input))),
     refreshQueries: async (_queryClient, change, input) => {
       await refreshAfterPlanChange(queryClient, change);
-      // A write that was queued behind this one has already superseded its Undo.
-      if (buildUndoMessage && queryClient.isMutating() === 1) {
-        offerUndo(buildUndoMessage(change, input), change);
+      if (buildUndoMessage && isOnlyPendingWrite()) {
+        offerUndo(buildUndoMessage(change, input), invertPlanChange(change));
       }
     },
   });

@@ -39,6 +39,8 @@ export interface WriteOptions<Input, Result> {
     result: Result,
     input: Input,
   ) => Promise<void>;
+  /** Runs after the failure is shown, also when the component has unmounted. */
+  onFailed?: (input: Input) => void;
 }
 
 /** Runs `operation` as a mutation, refreshes the queries and reports a failure. */
@@ -48,6 +50,7 @@ export function useWrite<Input, Result>(
     isErrorInline = false,
     applyOptimistically,
     refreshQueries = queryClient => invalidateAfterWrite(queryClient),
+    onFailed,
   }: WriteOptions<Input, Result> = {},
 ) {
   const { t } = useTranslation();
@@ -61,11 +64,12 @@ export function useWrite<Input, Result>(
       return { revert: applyOptimistically?.(input) };
     },
     onSuccess: (result, input) => refreshQueries(queryClient, result, input),
-    onError: (_error, _input, optimisticUpdate) => {
+    onError: (_error, input, optimisticUpdate) => {
       optimisticUpdate?.revert?.();
       if (!isErrorInline) {
         showToast(t('common.saveError'));
       }
+      onFailed?.(input);
     },
   });
 }
