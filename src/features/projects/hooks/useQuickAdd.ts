@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createId } from '../../../shared/domain/createId';
 import { splitLines } from '../../../shared/domain/text';
+import { useDraftWriter } from '../../../shared/forms';
 import { usePlanWrite } from '../../../shared/query';
 import { addTasks } from '../application/taskUseCases';
 import { joinParts } from '../domain/joinParts';
 import { isTaskTitleTooLong, parseTaskTitles } from '../domain/taskLines';
-import { useQuickAddDraft } from './useQuickAddDraft';
 
 /** The text of the inline "Add task" row, and the section that it belongs to. */
 interface Entry {
@@ -21,12 +22,23 @@ export function useQuickAdd(projectId: string) {
   // Return, blur and the end of a write can each arrive before the next render.
   const entryRef = useRef(entry);
   const lastWriteRef = useRef<Promise<void>>(undefined);
-  const updateDraft = useQuickAddDraft(projectId);
+  const [recordId] = useState(createId);
+  const draftWriter = useDraftWriter({ kind: 'task', recordId, projectId });
   const singleWrite = usePlanWrite(addTasks);
   const listWrite = usePlanWrite(addTasks, {
     buildUndoMessage: (_change, { titles }) =>
       t('planning.quickAdd.added', { count: titles.length }),
   });
+
+  /** After a restart, the task form opens this draft. */
+  function updateDraft({ text: title, milestoneId }: Entry) {
+    if (title.trim() === '') {
+      draftWriter.schedule(null);
+      draftWriter.flush();
+    } else {
+      draftWriter.schedule({ title, values: { title, milestoneId } });
+    }
+  }
 
   function updateEntry(changes: Partial<Entry>) {
     const previousText = entryRef.current.text;
@@ -34,7 +46,7 @@ export function useQuickAdd(projectId: string) {
     entryRef.current = nextEntry;
     setEntry(nextEntry);
     if (previousText !== '' || nextEntry.text !== '') {
-      updateDraft(nextEntry.text, nextEntry.milestoneId);
+      updateDraft(nextEntry);
     }
   }
 

@@ -45,9 +45,11 @@ const DEFAULT_OPTIONS: ShiftOptions = {
   unit: 'weeks',
 };
 
-/** The choices in the "Shift dates" sheet, and what they would do to `plan`. */
-export function useShiftOptions(plan: Plan) {
+/** The choices in the "Shift dates" sheet, and what they would do to the plan. */
+export function useShiftOptions(initialPlan: Plan) {
   const { t } = useTranslation();
+  // The closing sheet must not preview a second shift of the shifted plan.
+  const [plan] = useState(initialPlan);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const { milestoneId } = options;
   const unit = UNITS[options.unit];

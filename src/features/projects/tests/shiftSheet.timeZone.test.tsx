@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildProject,
+  flushUpdates,
   pressButton,
   pressByRole,
   selectOption,
@@ -66,6 +67,28 @@ describe('Shift dates', () => {
 
     expect(screen.getByText('2 Mar – 3 Apr 2026')).toBeOnTheScreen();
     expect(screen.getByText('20 – 27 Mar')).toBeOnTheScreen();
+  });
+
+  it('shifts once after a double tap', async () => {
+    const { readPlan } = await openShiftSheet();
+    const button = screen.getByRole('button', { name: 'Shift 1 week later' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushUpdates();
+
+    expect((await readPlan()).project.dueDate).toBe('2026-04-10');
+  });
+
+  it('keeps the choices when the write fails', async () => {
+    const { repository } = await openShiftSheet();
+    await typeText('Amount', '3');
+    repository.failNextWrite();
+
+    await pressButton('Shift 3 weeks later');
+
+    expect(screen.getByText('Could not save. Try again.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('3');
   });
 
   it('says that the due date stops at the start date', async () => {

@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
-import { useDiscardQuestion } from '../../../../shared/forms/useDiscardQuestion';
+import { useDiscardQuestion } from '../../../../shared/forms';
 import { createRequiredContext } from '../../../../shared/services/createRequiredContext';
 import { ConfirmationSheet, useSheet } from '../../../../shared/ui';
 import { useQuickAdd, type QuickAdd } from '../../hooks/useQuickAdd';

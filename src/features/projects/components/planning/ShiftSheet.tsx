@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Plan } from '../../../../shared/domain/entities';
-import { usePlanWrite } from '../../../../shared/query';
 import {
   Button,
   InlineMessage,
@@ -10,21 +9,18 @@ import {
   SPACING,
   type SheetController,
 } from '../../../../shared/ui';
-import { shiftSchedule } from '../../application/shiftSchedule';
-import {
-  useShiftOptions,
-  type ShiftRequest,
-} from '../../hooks/useShiftOptions';
+import { useShiftOptions } from '../../hooks/useShiftOptions';
+import { useShiftWrite } from '../../hooks/useShiftWrite';
 import { MilestoneSelect } from '../MilestoneSelect';
 import { AmountStepper } from './AmountStepper';
 import { ShiftPreview } from './ShiftPreview';
 
 interface ShiftFormProps {
   plan: Plan;
-  onConfirm: (request: ShiftRequest) => void;
+  write: ReturnType<typeof useShiftWrite>;
 }
 
-function ShiftForm({ plan, onConfirm }: ShiftFormProps) {
+function ShiftForm({ plan, write }: ShiftFormProps) {
   const { t } = useTranslation();
   const { options, updateOptions, result, problemText, confirmLabel, request } =
     useShiftOptions(plan);
@@ -81,11 +77,15 @@ function ShiftForm({ plan, onConfirm }: ShiftFormProps) {
       ) : (
         <InlineMessage kind="banner" message={problemText} />
       )}
+      {write.hasFailed && (
+        <InlineMessage kind="banner" message={t('common.saveError')} />
+      )}
       <Button
+        aria-busy={write.isPending}
         label={confirmLabel}
         disabled={problemText !== null}
         onPress={() => {
-          onConfirm(request);
+          write.confirm(request);
         }}
       />
     </>
@@ -99,19 +99,14 @@ interface ShiftSheetProps {
 
 export function ShiftSheet({ plan, controller }: ShiftSheetProps) {
   const { t } = useTranslation();
-  const write = usePlanWrite<ShiftRequest>(shiftSchedule, {
-    buildUndoMessage: (_change, { undoMessage }) => undoMessage,
-  });
+  const write = useShiftWrite(controller);
   return (
-    <Sheet controller={controller} title={t('planning.shift.title')}>
-      <ShiftForm
-        plan={plan}
-        onConfirm={request => {
-          controller.close(() => {
-            write.mutate(request);
-          });
-        }}
-      />
+    <Sheet
+      controller={controller}
+      title={t('planning.shift.title')}
+      onRequestClose={write.cancel}
+    >
+      <ShiftForm plan={plan} write={write} />
     </Sheet>
   );
 }
