@@ -8,6 +8,11 @@ import { getBarHitSlop } from '../domain/hitTest';
 const SELECTION_HEIGHT = 36;
 const HANDLE_WIDTH = 24;
 
+const HANDLES = [
+  { testID: 'gantt-start-handle', icon: ChevronLeft },
+  { testID: 'gantt-due-handle', icon: ChevronRight },
+];
+
 interface BarSelectionProps extends HorizontalFrame {
   centerY: number;
 }
@@ -27,22 +32,11 @@ export function BarSelection({ left, width, centerY }: BarSelectionProps) {
         },
       ]}
     >
-      <View testID="gantt-start-handle" style={styles.handle}>
-        <Icon
-          icon={ChevronLeft}
-          size={16}
-          strokeWidth={3}
-          color="textOnPrimary"
-        />
-      </View>
-      <View testID="gantt-due-handle" style={styles.handle}>
-        <Icon
-          icon={ChevronRight}
-          size={16}
-          strokeWidth={3}
-          color="textOnPrimary"
-        />
-      </View>
+      {HANDLES.map(({ testID, icon }) => (
+        <View key={testID} testID={testID} style={styles.handle}>
+          <Icon icon={icon} size={16} strokeWidth={3} color="textOnPrimary" />
+        </View>
+      ))}
     </View>
   );
 }

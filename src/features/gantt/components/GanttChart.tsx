@@ -13,13 +13,12 @@ import type { GanttScroll } from '../hooks/useGanttScroll';
 import { useItemActions } from '../hooks/useItemActions';
 import { useRowAccessibility } from '../hooks/useRowAccessibility';
 import { useTimeAxis } from '../hooks/useTimeAxis';
-import { ChartRow } from './ChartRow';
 import { PressedRowHighlight } from './PressedRowHighlight';
+import { RowLabel } from './RowLabel';
 import { ScrollIndicator } from './ScrollIndicator';
-import { DayLayer, RowLayer } from './ScrollLayers';
+import { RowLayer } from './ScrollLayers';
 import { SelectedDates } from './SelectedDates';
-import { TimelineBars } from './TimelineBars';
-import { TimelineGrid } from './TimelineGrid';
+import { Timeline } from './Timeline';
 import { TimelineHeader } from './TimelineHeader';
 
 interface GanttChartProps {
@@ -42,7 +41,7 @@ export function GanttChart({
   const styles = useStyles();
   const { t } = useTranslation();
   const { centerDay, topRow, mountedWindow } = scroll;
-  const { startRowIndex, originDay } = mountedWindow;
+
   const { labelWidth, rowHeight, timelineHeight } = metrics;
 
   const axis = useTimeAxis(mountedWindow, zoom);
@@ -54,8 +53,8 @@ export function GanttChart({
     hitTestRows,
     callbacks,
   } = useBarEditing(rows, metrics, scroll, itemActions);
-  const { focusRequest, performAction } = useRowAccessibility(
-    rows,
+  const { focusRequest, rowActions } = useRowAccessibility(
+    rows.length,
     metrics,
     scroll,
     itemActions,
@@ -69,9 +68,21 @@ export function GanttChart({
     rows: hitTestRows,
   });
 
-  const isScrollable = bounds.maxTopRow > 0;
-  const dayLayerProps = { originDay, centerDay, metrics };
-  const rowLayerProps = { topRow, rowHeight, rowCount: rows.length };
+  function renderLabel(row: GanttRow, offset: number) {
+    const rowIndex = mountedWindow.startRowIndex + offset;
+    return (
+      <RowLabel
+        key={getRowKey(row)}
+        row={row}
+        project={project}
+        top={rowIndex * rowHeight}
+        width={labelWidth}
+        height={rowHeight}
+        actions={rowActions}
+        focusRequest={focusRequest?.rowIndex === rowIndex ? focusRequest : null}
+      />
+    );
+  }
 
   return (
     <View style={styles.frame}>
@@ -96,46 +107,27 @@ export function GanttChart({
           </View>
 
           <View style={[styles.viewport, { height: timelineHeight }]}>
-            <View aria-hidden style={[styles.timeline, { left: labelWidth }]}>
-              <DayLayer {...dayLayerProps}>
-                <TimelineGrid axis={axis} project={project} />
-                <RowLayer {...rowLayerProps}>
-                  <TimelineBars
-                    mountedRows={mountedRows}
-                    startRowIndex={startRowIndex}
-                    selectedRowIndex={selectedRowIndex}
-                    axis={axis}
-                    rowHeight={rowHeight}
-                  />
-                </RowLayer>
-              </DayLayer>
-            </View>
-
-            <RowLayer {...rowLayerProps}>
+            <Timeline
+              project={project}
+              mountedRows={mountedRows}
+              rowCount={rows.length}
+              selectedRowIndex={selectedRowIndex}
+              axis={axis}
+              scroll={scroll}
+              metrics={metrics}
+            />
+            <RowLayer
+              topRow={topRow}
+              rowCount={rows.length}
+              rowHeight={rowHeight}
+            >
               <PressedRowHighlight
                 pressedRowIndex={pressedRowIndex}
                 rowHeight={rowHeight}
               />
-              {mountedRows.map((row, offset) => (
-                <ChartRow
-                  key={getRowKey(row)}
-                  row={row}
-                  rowIndex={startRowIndex + offset}
-                  project={project}
-                  centerDay={centerDay}
-                  metrics={metrics}
-                  isScrollable={isScrollable}
-                  focusRequest={
-                    focusRequest?.rowIndex === startRowIndex + offset
-                      ? focusRequest
-                      : null
-                  }
-                  onAction={performAction}
-                />
-              ))}
+              {mountedRows.map(renderLabel)}
             </RowLayer>
-
-            {isScrollable && (
+            {bounds.maxTopRow > 0 && (
               <ScrollIndicator
                 topRow={topRow}
                 maxTopRow={bounds.maxTopRow}
@@ -172,13 +164,6 @@ const useStyles = createThemedStyles(colors => ({
   viewport: { overflow: 'hidden' },
   header: { flexDirection: 'row' },
   corner: { justifyContent: 'center', paddingLeft: 12, paddingRight: 6 },
-  timeline: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    right: 0,
-    overflow: 'hidden',
-  },
   headerDivider: {
     position: 'absolute',
     left: 0,

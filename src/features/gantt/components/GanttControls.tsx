@@ -10,15 +10,13 @@ import {
   SPACING,
   Touchable,
 } from '../../../shared/ui';
+import { MIN_SINGLE_CONTROL_ROW_WIDTH } from '../hooks/useGanttLayout';
 
 const ZOOM_LABEL_KEYS = {
   day: 'gantt.zoom.day',
   week: 'gantt.zoom.week',
   month: 'gantt.zoom.month',
 } as const;
-
-/** From this window width the zoom control fits in the header, which leaves more rows visible. */
-const MIN_SINGLE_ROW_WIDTH = 600;
 
 interface GanttControlsProps {
   title: string;
@@ -34,7 +32,8 @@ export const GanttControls = memo(function GanttControls({
   onTodayPress,
 }: GanttControlsProps) {
   const { t } = useTranslation();
-  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH;
+  const isSingleRow =
+    useWindowDimensions().width >= MIN_SINGLE_CONTROL_ROW_WIDTH;
 
   const zoomControl = (
     <View style={isSingleRow ? styles.headerZoom : styles.zoomRow}>

@@ -1,37 +1,37 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useRef } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import type { DateRange } from '../../../shared/domain/calendarDate';
-import { AppText, Icon } from '../../../shared/ui';
+import { AppText, createThemedStyles, Icon } from '../../../shared/ui';
 import { LABEL_LINE_COUNT, MAX_LABEL_FONT_SCALE } from '../domain/metrics';
 import { getRowKey, type GanttRow } from '../domain/rows';
-import {
-  listRowActions,
-  type FocusRequest,
-} from '../hooks/useRowAccessibility';
+import type { FocusRequest, RowActions } from '../hooks/useRowAccessibility';
 import { useRowDescription } from '../hooks/useRowDescription';
 
-export interface RowLabelProps {
+interface RowLabelProps {
   row: GanttRow;
   project: DateRange;
-  isScrollable: boolean;
+  top: number;
+  width: number;
+  height: number;
+  actions: RowActions;
   /** Not null when the screen reader's focus should move to this row. */
   focusRequest: FocusRequest | null;
-  onAction: (row: GanttRow, actionName: string) => void;
 }
 
-/** The row's title, and its one element for a screen reader. The chart's detector handles touches. */
-export function RowLabel({
+/**
+ * A row's divider and title. The title is the row's one element for a screen
+ * reader, and the chart's detector handles its touches.
+ */
+export const RowLabel = memo(function RowLabel({
   row,
   project,
-  isScrollable,
+  actions,
   focusRequest,
-  onAction,
-  width,
-}: RowLabelProps & { width: number }) {
-  const { t } = useTranslation();
+  ...frame
+}: RowLabelProps) {
+  const styles = useStyles();
   const { title, label, status, isOutsideProject } = useRowDescription(
     row,
     project,
@@ -46,46 +46,62 @@ export function RowLabel({
   }, [focusRequest]);
 
   return (
-    <View
-      ref={labelRef}
-      testID={`gantt-label-${getRowKey(row)}`}
-      accessible
-      role={row.kind === 'heading' ? 'heading' : 'button'}
-      aria-label={label}
-      accessibilityActions={listRowActions(row, isScrollable).map(
-        ({ name, labelKey }) => ({ name, label: t(labelKey) }),
-      )}
-      onAccessibilityAction={({ nativeEvent }) => {
-        onAction(row, nativeEvent.actionName);
-      }}
-      // VoiceOver's double tap arrives here, and TalkBack's as the action "activate".
-      onAccessibilityTap={() => {
-        onAction(row, 'activate');
-      }}
-      style={[styles.label, isTask && styles.taskLabel, { width }]}
-    >
-      <AppText
-        variant="caption"
-        weight={isTask ? 'regular' : 'semibold'}
-        color={status === 'done' || status === null ? 'textMuted' : 'text'}
-        numberOfLines={LABEL_LINE_COUNT}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        style={styles.title}
+    <>
+      <View
+        style={[
+          styles.divider,
+          isTask && styles.taskDivider,
+          { top: frame.top },
+        ]}
+      />
+      <View
+        ref={labelRef}
+        testID={`gantt-label-${getRowKey(row)}`}
+        accessible
+        role={row.kind === 'heading' ? 'heading' : 'button'}
+        aria-label={label}
+        accessibilityActions={actions.list(row)}
+        onAccessibilityAction={({ nativeEvent }) => {
+          actions.perform(row, nativeEvent.actionName);
+        }}
+        // VoiceOver's double tap arrives here, and TalkBack's as the action "activate".
+        onAccessibilityTap={() => {
+          actions.perform(row, 'activate');
+        }}
+        style={[styles.label, isTask && styles.taskLabel, frame]}
       >
-        {title}
-      </AppText>
-      {status === 'overdue' && (
-        <Icon icon={CircleAlert} size={14} color="danger" />
-      )}
-      {status !== 'overdue' && isOutsideProject && (
-        <Icon icon={TriangleAlert} size={14} color="warning" />
-      )}
-    </View>
+        <AppText
+          variant="caption"
+          weight={isTask ? 'regular' : 'semibold'}
+          color={status === 'done' || status === null ? 'textMuted' : 'text'}
+          numberOfLines={LABEL_LINE_COUNT}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {status === 'overdue' && (
+          <Icon icon={CircleAlert} size={14} color="danger" />
+        )}
+        {status !== 'overdue' && isOutsideProject && (
+          <Icon icon={TriangleAlert} size={14} color="warning" />
+        )}
+      </View>
+    </>
   );
-}
+});
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
+  divider: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.border,
+  },
+  taskDivider: { opacity: 0.5 },
   label: {
+    position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
@@ -94,4 +110,4 @@ const styles = StyleSheet.create({
   },
   taskLabel: { paddingLeft: 20 },
   title: { flex: 1, fontSize: 13, textAlign: 'left' },
-});
+}));

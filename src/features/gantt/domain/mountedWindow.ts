@@ -1,4 +1,8 @@
-import { getVisibleDays, type ScrollPosition } from './coordinates';
+import {
+  getVisibleDays,
+  type ScrollPosition,
+  type TimelineSide,
+} from './coordinates';
 import type { DaySpan } from './daySpan';
 import type { GanttMetrics } from './metrics';
 
@@ -18,6 +22,8 @@ export interface MountedWindow extends DaySpan {
    * native transforms are 32-bit floats, which lose whole pixels by the year 2199.
    */
   originDay: number;
+  /** These days are on screen at every position that has this window. */
+  coreDays: DaySpan;
 }
 
 /** The result changes in steps, so most scroll frames need no React render. */
@@ -40,6 +46,10 @@ export function calculateMountedWindow(
     startRowIndex: Math.max(steppedRow - ROW_OVERSCAN, 0),
     endRowIndex: steppedRow + visibleRowCount + ROW_STEP + ROW_OVERSCAN,
     originDay: Math.round(steppedDay / ORIGIN_STEP_DAYS) * ORIGIN_STEP_DAYS,
+    coreDays: {
+      startDay: visibleDays.startDay + stepDays + 1,
+      endDay: visibleDays.endDay - 1,
+    },
   };
 }
 
@@ -52,4 +62,15 @@ export function isSameWindow(
     first.startDay === second.startDay &&
     first.endRowIndex === second.endRowIndex
   );
+}
+
+/** Returns the side on which the bar of `span` can leave the screen within this window. */
+export function getArrowSide(
+  span: DaySpan,
+  { coreDays }: MountedWindow,
+): TimelineSide | null {
+  if (span.endDay < coreDays.startDay) {
+    return 'left';
+  }
+  return span.startDay > coreDays.endDay ? 'right' : null;
 }

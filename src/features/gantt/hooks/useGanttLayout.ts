@@ -16,8 +16,11 @@ export const UNSCHEDULED_HEADER_HEIGHT = 48;
 /** What a card of the Unscheduled list typically adds to a chart row's height. */
 const UNSCHEDULED_CARD_PADDING = 18;
 
-/** Stands in for the height of the screen's controls until the first layout event. */
-const ESTIMATED_CONTROLS_HEIGHT = 100;
+/** From this window width the zoom control fits in the header, which leaves more rows visible. */
+export const MIN_SINGLE_CONTROL_ROW_WIDTH = 600;
+
+/** At the default font size. With it, the first layout event usually changes nothing. */
+const CONTROL_ROW_HEIGHT = 56;
 
 /** Sizes the chart and the Unscheduled list within the area that `handleLayout` measures. */
 export function useGanttLayout(
@@ -26,8 +29,12 @@ export function useGanttLayout(
 ) {
   const { fontScale, ...windowSize } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const controlRowCount =
+    windowSize.width >= MIN_SINGLE_CONTROL_ROW_WIDTH ? 1 : 2;
   const [areaHeight, setAreaHeight] = useState(
-    windowSize.height - insets.top - ESTIMATED_CONTROLS_HEIGHT,
+    Math.round(
+      windowSize.height - insets.top - controlRowCount * CONTROL_ROW_HEIGHT,
+    ),
   );
   const [isListExpanded, setIsListExpanded] = useState(false);
 
@@ -62,7 +69,10 @@ export function useGanttLayout(
       onExpandedChange: setIsListExpanded,
     },
     handleLayout: ({ nativeEvent }: LayoutChangeEvent) => {
-      setAreaHeight(nativeEvent.layout.height);
+      // A hidden screen can report an empty layout, which would unmount the rows.
+      if (nativeEvent.layout.height > 0) {
+        setAreaHeight(Math.round(nativeEvent.layout.height));
+      }
     },
   };
 }

@@ -1,4 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AccessibilityActionInfo } from 'react-native';
 import type { BarDrag } from '../domain/barDrag';
 import { clamp } from '../domain/daySpan';
 import type { GanttMetrics } from '../domain/metrics';
@@ -70,49 +72,69 @@ const ROW_ACTIONS = [
   },
 ] as const satisfies RowAction[];
 
-/** Returns the screen reader actions that stand in for the gestures on `row`. */
-export function listRowActions(row: GanttRow, isScrollable: boolean) {
-  const isAvailable = {
-    open: row.kind !== 'heading',
-    page: isScrollable,
-    drag: getRowSpan(row) !== null,
-  };
-  return ROW_ACTIONS.filter(action => isAvailable[action.type]);
-}
-
 /** A new object for each request, so that the same row can be focused again. */
 export interface FocusRequest {
   rowIndex: number;
 }
 
+export interface RowActions {
+  list: (row: GanttRow) => AccessibilityActionInfo[];
+  perform: (row: GanttRow, actionName: string) => void;
+}
+
+/** The screen reader actions that stand in for the chart's gestures. */
 export function useRowAccessibility(
-  rows: readonly GanttRow[],
+  rowCount: number,
   { timelineHeight, rowHeight }: GanttMetrics,
   { getPosition, scrollTo }: GanttScroll,
   { openForm, saveDrag }: ItemActions,
 ) {
+  const { t } = useTranslation();
   const [focusRequest, setFocusRequest] = useState<FocusRequest | null>(null);
   const pageRowCount = Math.max(Math.floor(timelineHeight / rowHeight), 1);
+  const hasPages = rowCount > pageRowCount;
 
-  const performAction = useCallback(
-    (row: GanttRow, actionName: string) => {
-      const action = ROW_ACTIONS.find(({ name }) => name === actionName);
-      if (action?.type === 'page') {
-        const topRow =
-          Math.round(getPosition().topRow) + action.direction * pageRowCount;
-        const rowIndex = clamp(topRow, 0, rows.length - 1);
-        scrollTo({ topRow: rowIndex }, { isAnimated: false });
-        setFocusRequest({ rowIndex });
-      } else if (action && row.kind !== 'heading') {
-        if (action.type === 'open') {
+  function scrollByPage(direction: number) {
+    const topRow = Math.round(getPosition().topRow) + direction * pageRowCount;
+    const rowIndex = clamp(topRow, 0, rowCount - 1);
+    scrollTo({ topRow: rowIndex }, { isAnimated: false });
+    setFocusRequest({ rowIndex });
+  }
+
+  // `scrollByPage` changes with the zoom. Behind a ref, it does not make every label render.
+  const scrollByPageRef = useRef(scrollByPage);
+  useLayoutEffect(() => {
+    scrollByPageRef.current = scrollByPage;
+  });
+
+  const rowActions = useMemo<RowActions>(() => {
+    const actions = ROW_ACTIONS.map(({ name, type, labelKey }) => ({
+      type,
+      info: { name, label: t(labelKey) },
+    }));
+    return {
+      list: row => {
+        const isAvailable = {
+          open: row.kind !== 'heading',
+          page: hasPages,
+          drag: getRowSpan(row) !== null,
+        };
+        return actions
+          .filter(({ type }) => isAvailable[type])
+          .map(({ info }) => info);
+      },
+      perform: (row, actionName) => {
+        const action = ROW_ACTIONS.find(({ name }) => name === actionName);
+        if (action?.type === 'page') {
+          scrollByPageRef.current(action.direction);
+        } else if (action?.type === 'open' && row.kind !== 'heading') {
           openForm(row);
-        } else {
+        } else if (action?.type === 'drag' && row.kind !== 'heading') {
           saveDrag(row, action);
         }
-      }
-    },
-    [rows.length, pageRowCount, getPosition, scrollTo, openForm, saveDrag],
-  );
+      },
+    };
+  }, [t, hasPages, openForm, saveDrag]);
 
-  return { focusRequest, performAction };
+  return { focusRequest, rowActions };
 }

@@ -135,3 +135,20 @@ describe('a project without items', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
   });
 });
+
+describe('a failed read', () => {
+  it('shows the error, and the chart again after Retry', async () => {
+    const task = buildTask(CURRENT);
+    const { repository } = await renderGantt({ tasks: [task] });
+    // A failed write makes the view read the plan again.
+    repository.failNextWrite();
+    repository.failReads(/FROM projects/);
+    await performRowAction(task, 'Move one day later');
+    expect(screen.getByText('Could not load this')).toBeOnTheScreen();
+
+    repository.restoreReads();
+    await pressButton('Retry');
+
+    expect(getRow(task)).toBeOnTheScreen();
+  });
+});

@@ -1,7 +1,16 @@
 import fc from 'fast-check';
-import { getSpanFrame, getVisibleDays } from '../domain/coordinates';
+import {
+  getOffscreenSide,
+  getSpanFrame,
+  getVisibleDays,
+} from '../domain/coordinates';
 import { countDays, intersectSpans } from '../domain/daySpan';
-import { calculateMountedWindow, isSameWindow } from '../domain/mountedWindow';
+import {
+  calculateMountedWindow,
+  getArrowSide,
+  isSameWindow,
+} from '../domain/mountedWindow';
+import { listPeriods } from '../domain/timeAxis';
 import {
   buildMetrics,
   metricsArbitrary,
@@ -100,5 +109,19 @@ describe('isSameWindow', () => {
         },
       ),
     );
+  });
+});
+
+describe('getArrowSide', () => {
+  it('names the side of every one-day bar that is off screen', () => {
+    assertForAllWindows((window, { centerDay }, metrics) => {
+      const spans = listPeriods(window, 'day', 1).filter(span =>
+        getOffscreenSide(span, centerDay, metrics),
+      );
+
+      expect(spans.map(span => getArrowSide(span, window))).toEqual(
+        spans.map(span => getOffscreenSide(span, centerDay, metrics)),
+      );
+    });
   });
 });
