@@ -5,10 +5,10 @@ function matchOneOf(...allowedValues: string[]) {
 }
 
 const VALIDATORS = {
-  seed: matchOneOf('demo', 'small', 'large'),
+  seed: matchOneOf('demo', 'limits', 'small', 'large'),
   today: isCalendarDate,
   locale: (value: string) => /^[a-z]{2,3}(-[A-Z]{2})?$/.test(value),
-  reads: matchOneOf('slow', 'fail'),
+  reads: matchOneOf('slow', 'fail', 'empty'),
   writes: matchOneOf('fail'),
   open: matchOneOf('fail', 'newer'),
   share: matchOneOf('none'),

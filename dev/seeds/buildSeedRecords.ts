@@ -1,7 +1,8 @@
 import { DEMO_IDEAS } from './demoIdeas';
 import { DEMO_PROJECTS } from './demoProjects';
 import { generateOutline } from './generateOutline';
-import { createRandom } from './random';
+import { LIMITS_OUTLINE } from './limitsOutline';
+import { createRandom, type Random } from './random';
 import { buildRecords } from './recordBuilder';
 
 const SEED_SIZES = {
@@ -14,12 +15,17 @@ const SEED_SIZES = {
   },
 };
 
-/** `seedName` is demo, small or large. Equal arguments give equal records. */
+function buildOutline(seedName: string, random: Random) {
+  if (seedName === 'small' || seedName === 'large') {
+    return generateOutline(SEED_SIZES[seedName], random);
+  }
+  return seedName === 'limits'
+    ? LIMITS_OUTLINE
+    : { ideas: DEMO_IDEAS, projects: DEMO_PROJECTS };
+}
+
+/** `seedName` is demo, limits, small or large. Equal arguments give equal records. */
 export function buildSeedRecords(seedName: string, now: Date) {
   const random = createRandom(1);
-  const outline =
-    seedName === 'small' || seedName === 'large'
-      ? generateOutline(SEED_SIZES[seedName], random)
-      : { ideas: DEMO_IDEAS, projects: DEMO_PROJECTS };
-  return buildRecords(outline, now, random);
+  return buildRecords(buildOutline(seedName, random), now, random);
 }

@@ -41,6 +41,8 @@ export interface ProjectOutline extends ItemOutline {
 }
 
 export interface SeedOutline {
+  /** By category name. The default is `CATEGORY_COLORS`. */
+  categoryColors?: Record<string, string>;
   ideas: IdeaOutline[];
   projects: ProjectOutline[];
 }
@@ -67,7 +69,8 @@ export function buildRecords(
   const toTimestamp = (ageInDays: number) =>
     new Date(now.getTime() - ageInDays * MILLISECONDS_PER_DAY).toISOString();
 
-  const categories = Object.entries(CATEGORY_COLORS).map(([name, color]) => ({
+  const { categoryColors = CATEGORY_COLORS } = outline;
+  const categories = Object.entries(categoryColors).map(([name, color]) => ({
     id: random.nextUuid(),
     name,
     color,

@@ -57,6 +57,9 @@ async function openRepository(driver: SqlDriver) {
     async execute(sql, parameters) {
       if (isMigrated) {
         await injectFault(sql);
+        if (isReadStatement(sql) && getParameter('reads') === 'empty') {
+          return [];
+        }
       }
       return driver.execute(sql, parameters);
     },

@@ -7,6 +7,7 @@ const NOW = new Date(2026, 2, 11, 10);
 describe('buildSeedRecords', () => {
   it.each([
     ['demo', 24],
+    ['limits', 3],
     ['small', 100],
   ])(
     'builds %s records that the database accepts',
