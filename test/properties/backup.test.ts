@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { buildSeedRecords } from '../../dev/seeds/buildSeedRecords';
+import { saveRecords } from '../factories';
 import { expectInvariants } from './invariants';
 import {
   assertProperty,
@@ -45,17 +47,32 @@ function findLatestVersions(...recordSets) {
   return updatedAtById;
 }
 
-it('restores equal data into an empty database', () => {
-  const property = fc.asyncProperty(stepsArbitrary, async steps => {
-    const sourcePhone = await createSimulatedPhone();
-    const emptyPhone = await createSimulatedPhone();
-    await sourcePhone.runSteps(steps);
-    await emptyPhone.restoreBackupText(await sourcePhone.createBackupText());
-    expect(await emptyPhone.readRecords()).toEqual(
-      await sourcePhone.readRecords(),
-    );
+async function expectEqualRoundTrip(sourcePhone) {
+  const emptyPhone = await createSimulatedPhone();
+  await emptyPhone.restoreBackupText(await sourcePhone.createBackupText());
+  expect(await emptyPhone.readRecords()).toEqual(
+    await sourcePhone.readRecords(),
+  );
+}
+
+describe('restoring into an empty database', () => {
+  it('gives equal data after random steps', () => {
+    const property = fc.asyncProperty(stepsArbitrary, async steps => {
+      const phone = await createSimulatedPhone();
+      await phone.runSteps(steps);
+      await expectEqualRoundTrip(phone);
+    });
+    return assertProperty(property, RUN_COUNT);
   });
-  return assertProperty(property, RUN_COUNT);
+
+  it('gives equal data for the demo data', async () => {
+    const phone = await createSimulatedPhone();
+    await saveRecords(
+      phone.repository,
+      buildSeedRecords('demo', new Date(2026, 2, 11)),
+    );
+    await expectEqualRoundTrip(phone);
+  });
 });
 
 describe('merging the backup of a diverged database', () => {

@@ -1,6 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Button, InlineMessage, ScreenFooter } from '../../../shared/ui';
 import { ProgressBar } from './ProgressBar';
+
+// A longer message scrolls, so that large text cannot push the button off screen.
+const MAX_MESSAGE_HEIGHT_RATIO = 0.3;
 
 interface ActionFooterProps {
   label: string;
@@ -19,10 +23,13 @@ export function ActionFooter({
   errorMessage,
   ...buttonProps
 }: ActionFooterProps) {
+  const maxHeight = useWindowDimensions().height * MAX_MESSAGE_HEIGHT_RATIO;
   return (
     <ScreenFooter>
       {errorMessage !== null && (
-        <InlineMessage kind="banner" message={errorMessage} />
+        <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+          <InlineMessage kind="banner" message={errorMessage} />
+        </ScrollView>
       )}
       {progress === null ? (
         <Button {...buttonProps} />

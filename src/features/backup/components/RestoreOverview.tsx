@@ -1,5 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   toCalendarDate,
@@ -50,7 +51,7 @@ interface RestoreOverviewProps {
 }
 
 /** What a backup contains, and what restoring it changes or has changed. */
-export function RestoreOverview({
+export const RestoreOverview = memo(function RestoreOverview({
   stage,
   createdAt,
   summary: { backupCounts, addedCounts, updatedCounts },
@@ -72,7 +73,7 @@ export function RestoreOverview({
 
   return (
     // The key scrolls each stage to its heading.
-    <ScreenScrollView key={stage}>
+    <ScreenScrollView key={stage} tabIndex={0}>
       <Introduction
         icon={icon}
         tone={tone}
@@ -90,4 +91,4 @@ export function RestoreOverview({
       )}
     </ScreenScrollView>
   );
-}
+});

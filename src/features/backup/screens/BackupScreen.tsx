@@ -67,7 +67,7 @@ export function BackupScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('backup.title')} />
-      <ScreenScrollView>
+      <ScreenScrollView tabIndex={0}>
         <Introduction
           icon={Archive}
           title={t('backup.introduction.title')}
