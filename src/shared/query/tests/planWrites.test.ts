@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import {
-  advanceTime,
   pressButton,
   pressByRole,
   renderApp,
   typeText,
 } from '../../../../test';
+import { typeAndWaitForDraft } from '../../../../test/drafts/draftTestSupport';
 import { blockDatabase } from '../../../../test/faults/blockDatabase';
 import {
   openProject,
@@ -116,8 +116,7 @@ describe('the Undo toast', () => {
     await renderProject();
     await shiftProject();
     await openRecord(task);
-    await typeText('Title', 'Order tiles');
-    await advanceTime(1000);
+    await typeAndWaitForDraft('Title', 'Order tiles');
     expect(queryUndoButton()).toBeOnTheScreen();
 
     await pressButton('Save');
