@@ -64,10 +64,9 @@ test('reorders a task by dragging its handle', async ({ page }) => {
   await openGardenProject(page);
   await getButton(page, 'More actions').click();
   await getButton(page, /^Reorder/).click();
-  const row = (await getButton(
-    page,
-    'Measure the plot, 1 of 4',
-  ).boundingBox())!;
+  const row = await getButton(page, 'Measure the plot, 1 of 4').evaluate(
+    element => element.getBoundingClientRect().toJSON(),
+  );
   const handleX = row.x + row.width - 24;
   const handleY = row.y + row.height / 2;
 

@@ -19,6 +19,18 @@ export type PlanRow = { key: string } & (
   | { type: 'addTask'; milestone: Milestone | null; isFirst: boolean }
 );
 
+// FlashList skips a cell whose row is the same object, so unchanged tasks keep theirs.
+const taskRowCache = new WeakMap<Task, PlanRow & { type: 'task' }>();
+
+function getTaskRow(task: Task, isFirst: boolean): PlanRow {
+  let row = taskRowCache.get(task);
+  if (row?.isFirst !== isFirst) {
+    row = { type: 'task', key: task.id, task, isFirst };
+    taskRowCache.set(task, row);
+  }
+  return row;
+}
+
 function buildAddTaskRow(
   milestone: Milestone | null,
   isFirst: boolean,
@@ -49,12 +61,7 @@ function buildSectionRows(
   }
   return [
     header,
-    ...tasks.map((task, index): PlanRow => ({
-      type: 'task',
-      key: task.id,
-      task,
-      isFirst: index === 0,
-    })),
+    ...tasks.map((task, index) => getTaskRow(task, index === 0)),
     buildAddTaskRow(milestone, tasks.length === 0),
   ];
 }

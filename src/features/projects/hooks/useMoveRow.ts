@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import type { Milestone, Task } from '../../../shared/domain/entities';
@@ -24,26 +25,28 @@ function isTaskList(items: MovableRow['siblings']): items is readonly Task[] {
 /** The new order shows at once, and changes back if the write fails. */
 export function useMoveRow(): MoveRow {
   const { t } = useTranslation();
-  const taskWrite = usePlanWrite<Move & { siblings: readonly Task[] }>(
-    moveTask,
-    { predictChange: move => buildTaskMove(move.siblings, move) },
-  );
-  const milestoneWrite = usePlanWrite<
+  const { mutate: writeTaskMove } = usePlanWrite<
+    Move & { siblings: readonly Task[] }
+  >(moveTask, { predictChange: move => buildTaskMove(move.siblings, move) });
+  const { mutate: writeMilestoneMove } = usePlanWrite<
     Move & { siblings: readonly Milestone[] }
   >(moveMilestone, {
     predictChange: move => buildMilestoneMove(move.siblings, move),
   });
 
-  return (row, toIndex, onSettled) => {
-    const { item, siblings } = row;
-    AccessibilityInfo.announceForAccessibility(
-      describePosition(row, toIndex, t),
-    );
-    const move = { projectId: item.projectId, itemId: item.id, toIndex };
-    if (isTaskList(siblings)) {
-      taskWrite.mutate({ ...move, siblings }, { onSettled });
-    } else {
-      milestoneWrite.mutate({ ...move, siblings }, { onSettled });
-    }
-  };
+  return useCallback(
+    (row, toIndex, onSettled) => {
+      const { item, siblings } = row;
+      AccessibilityInfo.announceForAccessibility(
+        describePosition(row, toIndex, t),
+      );
+      const move = { projectId: item.projectId, itemId: item.id, toIndex };
+      if (isTaskList(siblings)) {
+        writeTaskMove({ ...move, siblings }, { onSettled });
+      } else {
+        writeMilestoneMove({ ...move, siblings }, { onSettled });
+      }
+    },
+    [t, writeTaskMove, writeMilestoneMove],
+  );
 }

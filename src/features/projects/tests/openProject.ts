@@ -9,7 +9,12 @@ export async function openProject(plan = buildGardenPlan()) {
   await pressButton(new RegExp(`^${plan.project.title},`));
 
   async function readPlan() {
-    return (await app.repository.projects.findPlan(plan.project.id))!;
+    const projectId = plan.project.id;
+    const storedPlan = await app.repository.projects.findPlan(projectId);
+    if (storedPlan === null) {
+      throw new Error(`Project not found: projectId=${projectId}`);
+    }
+    return storedPlan;
   }
 
   /** Returns the stored task titles of a milestone, or of the section without one. */

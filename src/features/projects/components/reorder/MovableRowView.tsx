@@ -1,39 +1,36 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Touchable, useMotionDuration } from '../../../../shared/ui';
-import {
-  calculateDisplacement,
-  describePosition,
-  type MovableRow,
-} from '../../domain/reorderRows';
+import { describePosition, type MovableRow } from '../../domain/reorderRows';
 import type { MoveRow } from '../../hooks/useMoveRow';
-import type { RowDrag } from '../../hooks/useRowDrag';
 import { listMoveActions } from './moveActions';
 import { ReorderCard } from './ReorderCard';
 
 interface MovableRowViewProps {
   row: MovableRow;
   height: number;
-  drag: RowDrag | null;
+  /** In rows, while a drag passes over this row. */
+  displacement: number;
+  isDragActive: boolean;
+  isDragged: boolean;
   onPress: (row: MovableRow) => void;
   onMove: MoveRow;
 }
 
-export function MovableRowView({
+export const MovableRowView = memo(function MovableRowView({
   row,
   height,
-  drag,
+  displacement,
+  isDragActive,
+  isDragged,
   onPress,
   onMove,
 }: MovableRowViewProps) {
   const { t } = useTranslation();
   const motionDuration = useMotionDuration();
   const actions = listMoveActions(row);
-  const isLifted = drag?.row === row && !drag.isDropped;
-  const displacement = drag
-    ? calculateDisplacement(row, drag.row, drag.toIndex)
-    : 0;
 
   function performAction({ nativeEvent }: AccessibilityActionEvent) {
     const action = actions.find(
@@ -48,11 +45,11 @@ export function MovableRowView({
     <Animated.View
       style={{
         height,
-        opacity: isLifted ? 0 : 1,
+        opacity: isDragActive && isDragged ? 0 : 1,
         transform: [{ translateY: displacement * height }],
         transitionProperty: 'transform',
-        // After the drop the rows take their new places without a second motion.
-        transitionDuration: drag?.isDropped === false ? motionDuration : 0,
+        // After the drop the rows take their new offsets without a second motion.
+        transitionDuration: isDragActive ? motionDuration : 0,
       }}
     >
       <Touchable
@@ -73,7 +70,7 @@ export function MovableRowView({
       </Touchable>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { flex: 1 },

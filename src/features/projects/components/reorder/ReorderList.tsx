@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -12,7 +12,11 @@ import {
   useContentMargin,
   useSheet,
 } from '../../../../shared/ui';
-import type { MovableRow, ReorderRow } from '../../domain/reorderRows';
+import {
+  calculateDisplacement,
+  type MovableRow,
+  type ReorderRow,
+} from '../../domain/reorderRows';
 import { getSectionTitle } from '../../domain/sectionTitle';
 import { useMoveRow } from '../../hooks/useMoveRow';
 import { useRowDrag } from '../../hooks/useRowDrag';
@@ -51,17 +55,26 @@ export function ReorderList({ rows, hasMilestones }: ReorderListProps) {
     transform: [{ translateY: liftedRowY.get() }],
   }));
 
-  function openMoveSheet(row: MovableRow) {
-    setPressedRow(row);
-    sheet.open();
-  }
+  const isDragActive = drag?.isDropped === false;
+  const { open: openSheet } = sheet;
+  const openMoveSheet = useCallback(
+    (row: MovableRow) => {
+      setPressedRow(row);
+      openSheet();
+    },
+    [openSheet],
+  );
 
   function renderRow({ item: row }: ListRenderItemInfo<ReorderRow>) {
     return row.type === 'movable' ? (
       <MovableRowView
         row={row}
         height={height}
-        drag={drag}
+        displacement={
+          drag ? calculateDisplacement(row, drag.row, drag.toIndex) : 0
+        }
+        isDragActive={isDragActive}
+        isDragged={drag?.row === row}
         onPress={openMoveSheet}
         onMove={moveRow}
       />
@@ -85,7 +98,7 @@ export function ReorderList({ rows, hasMilestones }: ReorderListProps) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: margin, paddingBottom }}
       />
-      {drag?.isDropped === false && (
+      {isDragActive && (
         <Animated.View
           aria-hidden
           style={[
