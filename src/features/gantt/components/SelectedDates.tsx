@@ -16,7 +16,8 @@ import { clamp, countDays } from '../domain/daySpan';
 import { MAX_AXIS_FONT_SCALE, type GanttMetrics } from '../domain/metrics';
 import { getRowSpan, isMarker, type GanttItem } from '../domain/rows';
 
-const HEIGHT = 32;
+/** Above the first row, this height leaves the month's name uncovered. */
+const HEIGHT = 28;
 const MARGIN = 4;
 
 interface SelectedDatesProps {
@@ -62,7 +63,7 @@ export function SelectedDates({
     const rowY = headerHeight + (rowIndex - topRow.get()) * rowHeight;
     return {
       opacity: startX < endX ? 1 : 0,
-      transform: [{ translateX }, { translateY: rowY - HEIGHT - MARGIN }],
+      transform: [{ translateX }, { translateY: rowY - HEIGHT }],
     };
   });
 

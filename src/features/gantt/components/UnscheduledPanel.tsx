@@ -4,9 +4,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  AppText,
   Badge,
+  COMPACT_FONT_SCALE,
   Icon,
-  SectionLabel,
   Touchable,
   useContentMargin,
 } from '../../../shared/ui';
@@ -18,7 +19,14 @@ export function UnscheduledTitle({ itemCount }: { itemCount: number }) {
   const { t } = useTranslation();
   return (
     <View style={styles.title}>
-      <SectionLabel>{t('gantt.unscheduled.title')}</SectionLabel>
+      <AppText
+        role="heading"
+        variant="sectionLabel"
+        color="textMuted"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {t('gantt.unscheduled.title')}
+      </AppText>
       <View>
         <Badge label={String(itemCount)} />
       </View>
