@@ -30,7 +30,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: {
-    marginBottom: 4,
+    // FlashList ignores height changes of 1 pt, so this row must differ more from a task row.
+    marginBottom: 8,
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
