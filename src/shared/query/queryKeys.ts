@@ -8,7 +8,6 @@ export const queryKeys = {
   ideaOverview: () => ['ideaOverview'],
   ideaPages: (filter: IdeaFilter) => ['ideaPages', filter],
   ideaDetail: (ideaId: string) => ['ideaDetail', ideaId],
-  projectCount: () => ['projectCount'],
   projectSummaries: (status: ProjectStatus, today: CalendarDate) => [
     'projectSummaries',
     status,

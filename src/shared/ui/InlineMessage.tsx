@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { createThemedStyles } from './theme/ThemeProvider';
 import { RADII } from './theme/tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 const APPEARANCES = {
   error: { icon: CircleAlert, color: 'danger' },
@@ -23,10 +23,7 @@ interface InlineMessageProps {
 export function InlineMessage({ message, kind = 'error' }: InlineMessageProps) {
   const styles = useStyles();
   const { icon, color } = APPEARANCES[kind];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View

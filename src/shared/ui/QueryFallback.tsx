@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Illustration } from './Illustration';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { Skeleton } from './Skeleton';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorStateProps {
   title: string;
@@ -20,10 +19,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <EmptyState

@@ -51,4 +51,5 @@ export * from './theme/tokens';
 export * from './theme/useLayout';
 export { hideToast, showToast, ToastHost } from './toast';
 export { Touchable } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';
 export { useSheet, type SheetController } from './useSheet';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinParts } from '../../../shared/domain/joinParts';
 import {
   AppText,
   CardGroup,
@@ -37,7 +38,7 @@ function RecordCountRow({
     <View
       accessible
       role="group"
-      aria-label={[t(nameKey), countText, detail].filter(Boolean).join(', ')}
+      aria-label={joinParts([t(nameKey), countText, detail])}
       style={styles.row}
     >
       {!hasLargeText && <IconTile icon={icon} size={32} />}

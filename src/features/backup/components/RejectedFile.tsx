@@ -6,10 +6,10 @@ import {
   Card,
   EmptyState,
   Illustration,
+  useAnnouncement,
 } from '../../../shared/ui';
 import type { BackupError } from '../domain/backupError';
 import { MAX_BACKUP_MEGABYTES } from '../domain/backupFormat';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { buildRecordName, buildViolationMessage } from './errorMessages';
 
 const ERROR_KEYS = {

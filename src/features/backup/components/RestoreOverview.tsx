@@ -6,11 +6,15 @@ import {
   toCalendarDate,
   type Timestamp,
 } from '../../../shared/domain/calendarDate';
+import { joinParts } from '../../../shared/domain/joinParts';
 import { useDateFormatter } from '../../../shared/i18n';
-import { ScreenScrollView, SectionLabel } from '../../../shared/ui';
+import {
+  ScreenScrollView,
+  SectionLabel,
+  useAnnouncement,
+} from '../../../shared/ui';
 import { sumCounts, type CollectionName } from '../domain/backupFormat';
 import type { RestoreSummary } from '../domain/planRestore';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Introduction } from './Introduction';
 import { RecordCountList } from './RecordCountList';
 
@@ -68,7 +72,7 @@ export const RestoreOverview = memo(function RestoreOverview({
       addedCounts[name] > 0 && t(addedKey, { value: addedCounts[name] }),
       updatedCounts[name] > 0 && t(updatedKey, { value: updatedCounts[name] }),
     ];
-    return changes.filter(Boolean).join(' · ') || t('backup.changes.none');
+    return joinParts(changes, ' · ') || t('backup.changes.none');
   }
 
   return (

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { joinParts } from '../../../shared/domain/joinParts';
 import { BackupError, type InvalidRecord } from '../domain/backupError';
 import { MAX_BACKUP_MEGABYTES } from '../domain/backupFormat';
 import { COLLECTION_LABELS } from './collectionLabels';
@@ -15,9 +16,7 @@ export function buildRecordName(
   { collectionName, index, title }: InvalidRecord,
 ): string {
   const { recordKey } = COLLECTION_LABELS[collectionName];
-  return [t(recordKey, { number: index + 1 }), title]
-    .filter(Boolean)
-    .join(' · ');
+  return joinParts([t(recordKey, { number: index + 1 }), title], ' · ');
 }
 
 export function buildViolationMessage(

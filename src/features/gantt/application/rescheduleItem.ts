@@ -2,6 +2,7 @@ import type { DateRange } from '../../../shared/domain/calendarDate';
 import type { Milestone, Task } from '../../../shared/domain/entities';
 import type { PlanChange } from '../../../shared/domain/planChange';
 import type { WriteContext } from '../../../shared/ports/useCase';
+import { requireRecord } from '../../../shared/query/requireRecord';
 import { writePlanChange } from '../../../shared/query/writePlanChange';
 import type { GanttItem } from '../domain/rows';
 
@@ -48,15 +49,9 @@ export async function rescheduleItem(
 
   // Undo restores the stored row, because `item.record` can be an optimistic copy.
   if (item.kind === 'task') {
-    const task = await tasks.findById(id);
-    if (task === null) {
-      throw new Error(`Task not found: taskId=${id}`);
-    }
+    const task = await requireRecord(tasks, id);
     return writePlanChange(context, buildTaskChange(task, dates));
   }
-  const milestone = await milestones.findById(id);
-  if (milestone === null) {
-    throw new Error(`Milestone not found: milestoneId=${id}`);
-  }
+  const milestone = await requireRecord(milestones, id);
   return writePlanChange(context, buildMilestoneChange(milestone, dates));
 }

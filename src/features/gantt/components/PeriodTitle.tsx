@@ -6,10 +6,11 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { fromDayNumber } from '../../../shared/domain/calendarDate';
+import { clamp } from '../../../shared/domain/clamp';
 import { useDateFormatter } from '../../../shared/i18n';
 import { AppText } from '../../../shared/ui';
 import { getDayX } from '../domain/coordinates';
-import { clamp, type DaySpan } from '../domain/daySpan';
+import { type DaySpan } from '../domain/daySpan';
 import { MAX_AXIS_FONT_SCALE, type GanttMetrics } from '../domain/metrics';
 
 /** A title fades as it is pushed out, so that no fragment of it remains at the edge. */
@@ -35,7 +36,7 @@ export const PeriodTitle = memo(function PeriodTitle({
   const translation = useAnimatedStyle(() => {
     const startX = getDayX(startDay, centerDay.get(), metrics);
     const endX = getDayX(endDay + 1, centerDay.get(), metrics);
-    const translateX = Math.min(Math.max(startX, 0), endX - titleWidth.get());
+    const translateX = clamp(startX, 0, endX - titleWidth.get());
     const opacity = clamp(1 + translateX / FADE_DISTANCE, 0, 1);
     return { opacity, transform: [{ translateX }] };
   });

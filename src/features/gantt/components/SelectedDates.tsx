@@ -4,6 +4,8 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { clamp } from '../../../shared/domain/clamp';
+import { joinParts } from '../../../shared/domain/joinParts';
 import { useDateFormatter } from '../../../shared/i18n';
 import {
   AppText,
@@ -12,7 +14,7 @@ import {
   SHADOWS,
 } from '../../../shared/ui';
 import { getDayX } from '../domain/coordinates';
-import { clamp, countDays } from '../domain/daySpan';
+import { countDays } from '../domain/daySpan';
 import { MAX_AXIS_FONT_SCALE, type GanttMetrics } from '../domain/metrics';
 import { getRowSpan, isMarker, type GanttItem } from '../domain/rows';
 
@@ -87,7 +89,7 @@ export function SelectedDates({
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
       >
-        {[formatRange(item.record), dayCountText].filter(Boolean).join(' · ')}
+        {joinParts([formatRange(item.record), dayCountText], ' · ')}
       </AppText>
     </Animated.View>
   );

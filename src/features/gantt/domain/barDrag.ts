@@ -3,7 +3,8 @@ import {
   fromDayNumber,
   type DateRange,
 } from '../../../shared/domain/calendarDate';
-import { clamp, MAX_DAY, MIN_DAY, toDaySpan } from './daySpan';
+import { clamp } from '../../../shared/domain/clamp';
+import { MAX_DAY, MIN_DAY, toDaySpan } from './daySpan';
 
 /** `move` changes both dates. `start` and `due` change one end of the bar. */
 export type DragMode = 'move' | 'start' | 'due';

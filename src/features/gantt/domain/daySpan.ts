@@ -14,11 +14,6 @@ export interface DaySpan {
 export const MIN_DAY = toDayNumber(MIN_CALENDAR_DATE);
 export const MAX_DAY = toDayNumber(MAX_CALENDAR_DATE);
 
-export function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
 /** A range with one date spans that day. Returns null for a range with none. */
 export function toDaySpan({ startDate, dueDate }: DateRange): DaySpan | null {
   const firstDate = startDate ?? dueDate;

@@ -1,5 +1,5 @@
+import { clamp } from '../../../shared/domain/clamp';
 import type { GanttZoom } from '../../../shared/domain/settings';
-import { clamp } from './daySpan';
 
 export const DAY_WIDTHS: Record<GanttZoom, number> = {
   day: 44,

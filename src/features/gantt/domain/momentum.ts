@@ -1,4 +1,4 @@
-import { clamp } from './daySpan';
+import { clamp } from '../../../shared/domain/clamp';
 
 /** In points a second. A slower release stops at once, so the next tap counts. */
 const MIN_VELOCITY = 50;

@@ -2,9 +2,9 @@ import {
   fromDayNumber,
   type DateRange,
 } from '../../../shared/domain/calendarDate';
+import { clamp } from '../../../shared/domain/clamp';
 import { getVisibleDays, type ScrollPosition } from './coordinates';
 import {
-  clamp,
   containsDay,
   countDays,
   MAX_DAY,

@@ -5,12 +5,13 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { clamp } from '../../../shared/domain/clamp';
 import {
   getAutoScrollDirection,
   type BarDrag,
   type DragMode,
 } from '../domain/barDrag';
-import { clamp, MAX_DAY, MIN_DAY } from '../domain/daySpan';
+import { MAX_DAY, MIN_DAY } from '../domain/daySpan';
 import type { GestureContext } from './gestureContext';
 
 const AUTO_SCROLL_POINTS_PER_MILLISECOND = 0.2;

@@ -1,8 +1,8 @@
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityActionInfo } from 'react-native';
+import { clamp } from '../../../shared/domain/clamp';
 import type { BarDrag } from '../domain/barDrag';
-import { clamp } from '../domain/daySpan';
 import type { GanttMetrics } from '../domain/metrics';
 import { getRowSpan, type GanttRow } from '../domain/rows';
 import type { GanttScroll } from './useGanttScroll';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { DateRange } from '../../../shared/domain/calendarDate';
+import { joinParts } from '../../../shared/domain/joinParts';
 import { isOutsideProjectRange } from '../../../shared/domain/planRules';
 import { useDateFormatter } from '../../../shared/i18n';
 import { useToday } from '../../../shared/services';
@@ -54,6 +55,6 @@ export function useRowDescription(
     title: record.title,
     status,
     isOutsideProject,
-    label: labelParts.filter(Boolean).join(', '),
+    label: joinParts(labelParts),
   };
 }

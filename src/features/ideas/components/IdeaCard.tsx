@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Category } from '../../../shared/domain/entities';
+import { joinParts } from '../../../shared/domain/joinParts';
 import { useDateFormatter } from '../../../shared/i18n';
 import { useRootNavigation } from '../../../shared/navigation/routes';
 import type { IdeaSummary } from '../../../shared/ports/repository';
@@ -45,7 +46,7 @@ export const IdeaCard = memo(function IdeaCard({
 
   return (
     <TouchableCard
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinParts(labelParts)}
       accessibilityHint={idea.excerpt}
       onPress={() => {
         navigation.navigate('IdeaDetail', { ideaId: idea.id });

@@ -1,9 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Category, Idea } from '../../../shared/domain/entities';
-
-function joinNonEmpty(parts: (string | undefined)[], separator: string) {
-  return parts.filter(Boolean).join(separator);
-}
+import { joinParts } from '../../../shared/domain/joinParts';
 
 function buildNoteParagraphs({ body, responsibleEmails }: Idea, t: TFunction) {
   const addresses = responsibleEmails.join(', ');
@@ -19,7 +16,7 @@ export function buildIdeaShareText(
   category: Category | undefined,
   t: TFunction,
 ): string {
-  const heading = joinNonEmpty(
+  const heading = joinParts(
     [
       idea.title,
       category && t('ideas.share.category', { name: category.name }),
@@ -30,5 +27,5 @@ export function buildIdeaShareText(
     idea.kind === 'note'
       ? buildNoteParagraphs(idea, t)
       : [t('ideas.share.sketchNotice')];
-  return joinNonEmpty([heading, ...paragraphs], '\n\n');
+  return joinParts([heading, ...paragraphs], '\n\n');
 }

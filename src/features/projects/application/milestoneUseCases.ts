@@ -1,9 +1,9 @@
 import type { PlanChange } from '../../../shared/domain/planChange';
 import type { WriteContext } from '../../../shared/ports/useCase';
+import { requireRecord } from '../../../shared/query/requireRecord';
 import { writePlanChange } from '../../../shared/query/writePlanChange';
 import { toScheduledFields, type ScheduledValues } from '../domain/formValues';
 import { buildMilestoneMove, type Move } from '../domain/reorder';
-import { requireRecord } from './requireRecord';
 
 interface SaveMilestoneInput {
   projectId: string;

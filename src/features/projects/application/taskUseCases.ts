@@ -2,6 +2,7 @@ import { createId } from '../../../shared/domain/createId';
 import type { Task } from '../../../shared/domain/entities';
 import type { PlanChange } from '../../../shared/domain/planChange';
 import type { WriteContext } from '../../../shared/ports/useCase';
+import { requireRecord } from '../../../shared/query/requireRecord';
 import { writePlanChange } from '../../../shared/query/writePlanChange';
 import {
   toScheduledFields,
@@ -9,7 +10,6 @@ import {
   type TaskValues,
 } from '../domain/formValues';
 import { buildTaskMove, type Move } from '../domain/reorder';
-import { requireRecord } from './requireRecord';
 
 /** Returns null for a deleted milestone, which a draft can still name. */
 async function resolveMilestoneId(

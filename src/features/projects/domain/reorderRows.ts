@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { clamp } from '../../../shared/domain/clamp';
 import type { Milestone, Plan, Task } from '../../../shared/domain/entities';
 import { groupTasksByMilestone } from '../../../shared/domain/planRules';
 
@@ -42,7 +43,7 @@ export function buildReorderRows(plan: Plan, mode: ReorderMode): ReorderRow[] {
 /** Returns the index among the siblings after a drag of `rowOffset` rows. */
 export function calculateDropIndex(row: MovableRow, rowOffset: number): number {
   const index = row.index + Math.round(rowOffset);
-  return Math.min(Math.max(index, 0), row.siblings.length - 1);
+  return clamp(index, 0, row.siblings.length - 1);
 }
 
 /** Returns by how many rows `row` moves while `draggedRow` is over `toIndex`. */
@@ -71,7 +72,7 @@ export function calculateEdgeScrollFactor(
   const zoneHeight = viewportHeight / 6;
   const topDepth = Math.max(0, zoneHeight - pointerY);
   const bottomDepth = Math.max(0, pointerY - (viewportHeight - zoneHeight));
-  return Math.max(-1, Math.min(1, (bottomDepth - topDepth) / zoneHeight));
+  return clamp((bottomDepth - topDepth) / zoneHeight, -1, 1);
 }
 
 /** "Order timber, 3 of 8" */

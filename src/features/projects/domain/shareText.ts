@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { Plan, Task } from '../../../shared/domain/entities';
+import { joinParts } from '../../../shared/domain/joinParts';
 import { groupTasksByMilestone } from '../../../shared/domain/planRules';
 import { splitLines } from '../../../shared/domain/text';
 import type { DateFormatter } from '../../../shared/i18n/dateFormatter';
-import { joinParts } from './joinParts';
 import { redactOtherAddresses, selectNextSteps } from './nextSteps';
 import { STATUS_LABEL_KEYS } from './statusLabels';
 

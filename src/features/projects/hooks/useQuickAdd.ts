@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createId } from '../../../shared/domain/createId';
+import { joinParts } from '../../../shared/domain/joinParts';
 import { splitLines } from '../../../shared/domain/text';
 import { useDraftWriter } from '../../../shared/forms';
 import { usePlanWrite } from '../../../shared/query';
 import { addTasks } from '../application/taskUseCases';
-import { joinParts } from '../domain/joinParts';
 import { isTaskTitleTooLong, parseTaskTitles } from '../domain/taskLines';
 
 /** The text of the inline "Add task" row, and the section that it belongs to. */

@@ -1,3 +1,4 @@
+import { clamp } from '../../../shared/domain/clamp';
 import type { Point } from '../../../shared/domain/sketch';
 
 export type Segment = [start: Point, end: Point];
@@ -6,14 +7,9 @@ export function calculateDistance(from: Point, to: Point): number {
   return Math.hypot(to[0] - from[0], to[1] - from[1]);
 }
 
-export function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
 export function clampPoint([x, y]: Point, maxX: number, maxY: number): Point {
   'worklet';
-  return [clampNumber(x, 0, maxX), clampNumber(y, 0, maxY)];
+  return [clamp(x, 0, maxX), clamp(y, 0, maxY)];
 }
 
 /** One decimal is finer than a pixel and keeps the stored JSON short. */
@@ -48,7 +44,7 @@ export function calculateDistanceToSegment(
   }
   const dotProduct =
     (point[0] - start[0]) * deltaX + (point[1] - start[1]) * deltaY;
-  const ratio = clampNumber(dotProduct / squaredLength, 0, 1);
+  const ratio = clamp(dotProduct / squaredLength, 0, 1);
   return calculateDistance(point, [
     start[0] + ratio * deltaX,
     start[1] + ratio * deltaY,

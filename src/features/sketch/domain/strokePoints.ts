@@ -1,6 +1,7 @@
 import simplify from 'simplify-js';
+import { clamp } from '../../../shared/domain/clamp';
 import type { Point } from '../../../shared/domain/sketch';
-import { calculatePolylineLength, clampNumber } from './geometry';
+import { calculatePolylineLength } from './geometry';
 
 /** Tells what followed the last sample of a batch. */
 export type BatchKind = 'continued' | 'ended' | 'secondPointer' | 'cancelled';
@@ -45,7 +46,7 @@ export function appendSamples(
 
 /** Batches shrink near the point limit, so that a stroke ends at the finger and not behind it. */
 export function calculateBatchSize(remainingPointCount: number): number {
-  return clampNumber(remainingPointCount + 1, 2, SAMPLE_BATCH_SIZE);
+  return clamp(remainingPointCount + 1, 2, SAMPLE_BATCH_SIZE);
 }
 
 /** Returns the points to store: one for a tap, and none for an unintended line. */

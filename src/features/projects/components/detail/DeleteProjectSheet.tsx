@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { Plan } from '../../../../shared/domain/entities';
+import { joinParts } from '../../../../shared/domain/joinParts';
 import { useRootNavigation } from '../../../../shared/navigation/routes';
 import { useWrite } from '../../../../shared/query';
 import { ConfirmationSheet, type SheetController } from '../../../../shared/ui';
 import { deleteProject } from '../../application/projectUseCases';
 import { describeContents } from '../../domain/describeContents';
-import { joinParts } from '../../domain/joinParts';
 import { shortenTitle } from '../../domain/shortenTitle';
 
 interface DeleteProjectSheetProps {

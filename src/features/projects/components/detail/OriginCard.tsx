@@ -3,6 +3,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Plan } from '../../../../shared/domain/entities';
+import { joinParts } from '../../../../shared/domain/joinParts';
 import { buildExcerpt } from '../../../../shared/domain/text';
 import { useRootNavigation } from '../../../../shared/navigation/routes';
 import {
@@ -15,7 +16,6 @@ import {
   TouchableCard,
 } from '../../../../shared/ui';
 import { SketchView } from '../../../sketch';
-import { joinParts } from '../../domain/joinParts';
 
 const MAX_EXCERPT_LENGTH = 140;
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Project } from '../../../../shared/domain/entities';
+import { joinParts } from '../../../../shared/domain/joinParts';
 import { splitLines } from '../../../../shared/domain/text';
 import {
   AppText,
@@ -10,7 +11,6 @@ import {
   SPACING,
   Touchable,
 } from '../../../../shared/ui';
-import { joinParts } from '../../domain/joinParts';
 
 // Above any of these sizes the block starts collapsed, so the plan stays in view.
 const MAX_COLLAPSED_LINE_COUNT = 3;

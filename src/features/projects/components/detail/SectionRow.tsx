@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { Milestone, Project } from '../../../../shared/domain/entities';
+import { joinParts } from '../../../../shared/domain/joinParts';
 import {
   isMilestoneDone,
   isMilestoneOverdue,
@@ -22,7 +23,6 @@ import {
   useHasLargeText,
   useMotionDuration,
 } from '../../../../shared/ui';
-import { joinParts } from '../../domain/joinParts';
 import { useProgressText } from '../../hooks/useProgressText';
 import { useScheduleMarks } from '../../hooks/useScheduleMarks';
 import { rowLayout } from './rowLayout';

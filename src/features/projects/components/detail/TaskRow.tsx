@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Project, Task } from '../../../../shared/domain/entities';
+import { joinParts } from '../../../../shared/domain/joinParts';
 import { isTaskOverdue } from '../../../../shared/domain/planRules';
 import { useRootNavigation } from '../../../../shared/navigation/routes';
 import { useToday } from '../../../../shared/services';
@@ -14,7 +15,6 @@ import {
   SPACING,
   Touchable,
 } from '../../../../shared/ui';
-import { joinParts } from '../../domain/joinParts';
 import { useScheduleMarks } from '../../hooks/useScheduleMarks';
 import { CardSegment } from './CardSegment';
 import { rowLayout } from './rowLayout';

@@ -3,6 +3,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinParts } from '../../../../shared/domain/joinParts';
 import { calculateProgressPercent } from '../../../../shared/domain/planRules';
 import { useDateFormatter } from '../../../../shared/i18n';
 import { useRootNavigation } from '../../../../shared/navigation/routes';
@@ -15,7 +16,6 @@ import {
   SPACING,
   TouchableCard,
 } from '../../../../shared/ui';
-import { joinParts } from '../../domain/joinParts';
 import { STATUS_LABEL_KEYS } from '../../domain/statusLabels';
 import { useProgressText } from '../../hooks/useProgressText';
 import { StatusBadge } from '../StatusBadge';

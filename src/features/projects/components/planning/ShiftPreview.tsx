@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinParts } from '../../../../shared/domain/joinParts';
 import type { PlanRows } from '../../../../shared/domain/planChange';
 import { useDateFormatter } from '../../../../shared/i18n';
 import {
@@ -11,7 +12,6 @@ import {
   SPACING,
 } from '../../../../shared/ui';
 import { describeContents } from '../../domain/describeContents';
-import { joinParts } from '../../domain/joinParts';
 import type { ShiftResult } from '../../domain/shift';
 
 /** The widest item that moves stands for the whole shift. */

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clamp } from '../../../../shared/domain/clamp';
 import {
   AppText,
   SPACING,
@@ -28,7 +29,7 @@ const ROW_PADDING = 18;
 
 /** Two lines of text fit at every font size. */
 function useRowHeight(): number {
-  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
+  const fontScale = clamp(useWindowDimensions().fontScale, 1, 2);
   const textHeight = 2 * TYPOGRAPHY.secondary.lineHeight * fontScale;
   return Math.ceil(textHeight) + ROW_PADDING;
 }

@@ -1,4 +1,4 @@
-import type { RecordReader } from '../../../shared/ports/repository';
+import type { RecordReader } from '../ports/repository';
 
 /** Like `findById`, but rejects when no record has `recordId`. */
 export async function requireRecord<Entity>(
