@@ -3,20 +3,20 @@ import type { IncomingFileSource } from '../../ports/incomingFiles';
 import { readFileUrl } from './fileUrlReader';
 
 export function createIncomingFileSource(): IncomingFileSource {
-  // Linking.getInitialURL returns the same URL on every call.
-  let hasReportedInitialUrl = false;
+  // Linking.getInitialURL repeats the launch URL, and on Android the latest one.
+  let hasReportedUrl = false;
 
   return {
     subscribe(listener) {
       let isSubscribed = true;
 
       function reportUrl(url: string) {
+        hasReportedUrl = true;
         listener({ readText: maxByteCount => readFileUrl(url, maxByteCount) });
       }
 
       void Linking.getInitialURL().then(url => {
-        if (url && isSubscribed && !hasReportedInitialUrl) {
-          hasReportedInitialUrl = true;
+        if (url && isSubscribed && !hasReportedUrl) {
           reportUrl(url);
         }
       });

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import type { Repository } from '../../ports/repository';
 import type { Services } from '../../ports/services';
 import { openSqlRepository } from '../database/openSqlRepository';
 import { AndroidDatePicker } from './AndroidDatePicker';
@@ -13,10 +14,23 @@ import { shareService } from './shareService';
 const DATABASE_FILE_NAME = 'jotline.db';
 const SETTINGS_STORAGE_NAME = 'settings';
 
+// An Android process outlives its activity. A second repository would share the
+// connection but not the queue, and so run inside a transaction of the first.
+let repositoryPromise: Promise<Repository> | undefined;
+
+function openRepository(): Promise<Repository> {
+  repositoryPromise ??= openSqliteDriver(DATABASE_FILE_NAME)
+    .then(openSqlRepository)
+    .catch((error: unknown) => {
+      repositoryPromise = undefined;
+      throw error;
+    });
+  return repositoryPromise;
+}
+
 export function createPhoneServices(): Services {
   return {
-    openRepository: async () =>
-      openSqlRepository(await openSqliteDriver(DATABASE_FILE_NAME)),
+    openRepository,
     settingsStorage: createAsyncStorage(SETTINGS_STORAGE_NAME),
     share: shareService,
     incomingFiles: createIncomingFileSource(),

@@ -9,13 +9,26 @@ jest.mock('react-native-localize', () => ({
 }));
 
 describe('createPhoneServices', () => {
-  it('opens and migrates jotline.db', async () => {
-    const { nativeModule } = await installFakeAndroidSqliteModule();
+  let sqlite;
+
+  beforeAll(async () => {
+    sqlite = await installFakeAndroidSqliteModule();
+  });
+
+  it('opens and migrates jotline.db, also after a failed attempt', async () => {
+    sqlite.failNextOpen();
+    await expect(createPhoneServices().openRepository()).rejects.toBeDefined();
 
     const repository = await createPhoneServices().openRepository();
 
-    expect(nativeModule.open.mock.lastCall[0].name).toBe('jotline.db');
+    expect(sqlite.nativeModule.open.mock.lastCall[0].name).toBe('jotline.db');
     expect(await repository.ideas.count()).toBe(0);
+  });
+
+  it('returns one repository to every mount of the app', async () => {
+    const repository = await createPhoneServices().openRepository();
+
+    expect(await createPhoneServices().openRepository()).toBe(repository);
   });
 
   it('combines the first device language with the region setting', () => {

@@ -132,4 +132,14 @@ describe('createIncomingFileSource', () => {
 
     expect(await readReportedTexts()).toEqual(['ios']);
   });
+
+  it('does not repeat a url event that Android then returns as the initial URL', async () => {
+    const source = createIncomingFileSource();
+    source.subscribe(listener);
+    const [, emitUrlEvent] = Linking.addEventListener.mock.lastCall;
+
+    emitUrlEvent({ url: ANDROID_URL });
+
+    expect(await readReportedTexts()).toEqual(['android']);
+  });
 });
