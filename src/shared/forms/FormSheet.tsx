@@ -20,6 +20,7 @@ interface FormSheetProps<
   title: string;
   /** Runs when the sheet has closed without a save. */
   onCancelled: () => void;
+  onShown?: () => void;
 }
 
 /** A whole form in a sheet. The discard question replaces the fields, since iOS cannot swap modals. */
@@ -28,6 +29,7 @@ export function FormSheet<Values extends TitledValues>({
   controller,
   title,
   onCancelled,
+  onShown,
   children,
 }: FormSheetProps<Values>) {
   const { t } = useTranslation();
@@ -54,6 +56,7 @@ export function FormSheet<Values extends TitledValues>({
       title={title}
       isTitleHidden={isAskingToDiscard}
       onRequestClose={requestClose}
+      onShown={onShown}
     >
       {isAskingToDiscard ? (
         <Confirmation

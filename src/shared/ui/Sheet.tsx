@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -25,6 +26,8 @@ interface SheetProps extends PropsWithChildren {
   isTitleHidden?: boolean;
   /** Handles the backdrop, a downward drag and Android's Back. By default it closes. */
   onRequestClose?: () => void;
+  /** Focus an input here: Android can ignore `autoFocus` before the sheet's window has focus. */
+  onShown?: () => void;
 }
 
 /** A bottom sheet. Its children are mounted only while it is on screen. */
@@ -35,6 +38,7 @@ export function Sheet({
   onRequestClose = () => {
     controller.close();
   },
+  onShown,
   children,
 }: SheetProps) {
   const { t } = useTranslation();
@@ -46,10 +50,14 @@ export function Sheet({
   const { offset, handleProps } = useSheetDrag(onRequestClose, duration);
   // onModalHide comes before iOS has dismissed the modal, and Android has no onDismiss.
   const hiddenEventName = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+  // An opened file can cover the screen. Android then removes the dialog, but the
+  // modal would still take every press of Back. iOS keeps the modal in front.
+  const canShow = useIsFocused() || Platform.OS === 'ios';
 
   return (
     <Modal
-      isVisible={controller.isVisible}
+      isVisible={controller.isVisible && canShow}
+      onModalShow={onShown}
       {...{ [hiddenEventName]: controller.handleHidden }}
       aria-label={title}
       onBackButtonPress={onRequestClose}

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Idea } from '../../../shared/domain/entities';
 import { Field, SelectInput } from '../../../shared/forms';
 import {
@@ -53,6 +53,8 @@ export function CategoryField() {
           label={t('categories.field.new')}
           aria-label={t('categories.add')}
           onPress={() => {
+            // The sheet avoids only a keyboard that appears after it has mounted.
+            Keyboard.dismiss();
             setIsCreating(true);
           }}
           style={styles.newButton}

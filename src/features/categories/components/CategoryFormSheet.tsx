@@ -1,7 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import type { Category } from '../../../shared/domain/entities';
 import { MAX_CATEGORY_NAME_LENGTH } from '../../../shared/domain/limits';
 import { Field, FormSheet, TextField } from '../../../shared/forms';
@@ -55,6 +56,7 @@ function CategoryForm({
     sheet.close(onClosed);
   });
   const isNew = source.record === null;
+  const nameInputRef = useRef<TextInput>(null);
 
   return (
     <FormSheet
@@ -62,12 +64,13 @@ function CategoryForm({
       controller={sheet}
       title={isNew ? t('categories.add') : t('categories.form.editTitle')}
       onCancelled={onClosed}
+      onShown={isNew ? () => nameInputRef.current?.focus() : undefined}
     >
       <TextField
+        ref={nameInputRef}
         name="name"
         label={t('categories.form.name')}
         maxLength={MAX_CATEGORY_NAME_LENGTH}
-        autoFocus={isNew}
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />

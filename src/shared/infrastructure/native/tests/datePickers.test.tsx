@@ -1,6 +1,7 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import {
@@ -96,7 +97,9 @@ describe('IosDatePicker', () => {
     render(
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={createI18n('de')}>
-          <IosDatePicker {...props} />
+          <NavigationContainer>
+            <IosDatePicker {...props} />
+          </NavigationContainer>
         </I18nextProvider>
       </SafeAreaProvider>,
     );
