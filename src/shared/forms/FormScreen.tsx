@@ -1,8 +1,14 @@
 import { useCallback, useRef, type PropsWithChildren } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
 import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native';
+import {
+  COMPACT_FONT_SCALE,
   InlineMessage,
   Screen,
   ScreenHeader,
@@ -14,6 +20,9 @@ import { DiscardGuard } from './DiscardGuard';
 import { SaveButton } from './SaveButton';
 import { ScrollToFieldContext } from './useFieldFocus';
 import type { RecordForm, TitledValues } from './useRecordForm';
+
+// Below this width, scaled by the font size, Save would break the title's words.
+const MIN_WIDTH_WITH_BAR_TITLE = 290;
 
 interface FormScreenProps<
   Values extends TitledValues,
@@ -32,6 +41,9 @@ export function FormScreen<Values extends TitledValues>({
 }: FormScreenProps<Values>) {
   const { t } = useTranslation();
   const paddingHorizontal = useContentMargin();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow =
+    width < MIN_WIDTH_WITH_BAR_TITLE * Math.min(fontScale, COMPACT_FONT_SCALE);
   const scrollViewRef = useRef<ScrollView>(null);
   const fieldListRef = useRef<View>(null);
 
@@ -46,7 +58,7 @@ export function FormScreen<Values extends TitledValues>({
   return (
     <FormProvider {...form.methods}>
       <Screen>
-        <ScreenHeader title={title}>
+        <ScreenHeader title={title} isTitleBelowBar={isNarrow}>
           <SaveButton form={form} label={saveLabel} />
         </ScreenHeader>
         {form.hasSaveFailed && (

@@ -1,8 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { ScreenScrollView } from './Screen';
 import { SPACING } from './theme/tokens';
+
+// Below this height, scaled by the font size, the illustration would push the actions out of view.
+const MIN_HEIGHT_WITH_ILLUSTRATION = 360;
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: ReactNode;
@@ -17,9 +20,16 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps) {
+  const { fontScale } = useWindowDimensions();
+  const [isShort, setIsShort] = useState(false);
   return (
-    <ScreenScrollView contentContainerStyle={styles.content}>
-      {illustration}
+    <ScreenScrollView
+      onLayout={({ nativeEvent: { layout } }) => {
+        setIsShort(layout.height < MIN_HEIGHT_WITH_ILLUSTRATION * fontScale);
+      }}
+      contentContainerStyle={styles.content}
+    >
+      {!isShort && illustration}
       <View style={styles.column}>
         <AppText role="heading" variant="heading" style={styles.text}>
           {title}

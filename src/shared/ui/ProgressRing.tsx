@@ -45,7 +45,12 @@ export function ProgressRing({
         <CircularProgress {...ringProps} />
       )}
       <View style={[StyleSheet.absoluteFill, styles.label]}>
-        <AppText variant="caption" weight="bold" maxFontSizeMultiplier={1}>
+        <AppText
+          variant="caption"
+          weight="bold"
+          maxFontSizeMultiplier={1}
+          style={percent === 100 && styles.longLabel}
+        >
           {percent === null ? '—' : t('common.percent', { percent })}
         </AppText>
       </View>
@@ -55,4 +60,5 @@ export function ProgressRing({
 
 const styles = StyleSheet.create({
   label: { alignItems: 'center', justifyContent: 'center' },
+  longLabel: { fontSize: 11, letterSpacing: -0.3 },
 });

@@ -14,42 +14,52 @@ const ICON_INSET = 12;
 interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
   isFullWidth?: boolean;
+  /** Gives the title its own row, for actions that leave it too little width. */
+  isTitleBelowBar?: boolean;
 }
 
 /** The bar of a pushed screen: Back, the title, and its children as actions. */
 export function ScreenHeader({
   title,
   isFullWidth = false,
+  isTitleBelowBar = false,
   children,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contentMargin = useContentMargin();
   const margin = isFullWidth ? SPACING.screen : contentMargin;
+  const heading = title !== undefined && (
+    <AppText
+      role="heading"
+      weight="semibold"
+      numberOfLines={2}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      style={styles.titleText}
+    >
+      {title}
+    </AppText>
+  );
   return (
-    <View style={[styles.bar, { paddingHorizontal: margin - ICON_INSET }]}>
-      <IconButton
-        icon={ChevronLeft}
-        size={26}
-        label={t('common.back')}
-        onPress={() => {
-          navigation.goBack();
-        }}
-      />
-      <View style={styles.title}>
-        {title !== undefined && (
-          <AppText
-            role="heading"
-            weight="semibold"
-            numberOfLines={2}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {title}
-          </AppText>
-        )}
+    <>
+      <View style={[styles.bar, { paddingHorizontal: margin - ICON_INSET }]}>
+        <IconButton
+          icon={ChevronLeft}
+          size={26}
+          label={t('common.back')}
+          onPress={() => {
+            navigation.goBack();
+          }}
+        />
+        <View style={styles.title}>{!isTitleBelowBar && heading}</View>
+        {children}
       </View>
-      {children}
-    </View>
+      {isTitleBelowBar && (
+        <View style={[styles.titleRow, { paddingHorizontal: margin }]}>
+          {heading}
+        </View>
+      )}
+    </>
   );
 }
 
@@ -80,6 +90,8 @@ export function TabHeader({ title, subtitle }: TabHeaderProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 56 },
-  title: { flex: 1, paddingHorizontal: 8 },
+  title: { flex: 1, paddingHorizontal: 8, paddingVertical: 4 },
+  titleRow: { paddingBottom: 8 },
+  titleText: { lineHeight: 20 },
   tabHeader: { paddingTop: 12, paddingBottom: SPACING.gap },
 });

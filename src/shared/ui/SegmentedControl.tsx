@@ -61,8 +61,14 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: 3,
     borderRadius: RADII.input - 3,
+    borderWidth: 1,
+    borderColor: 'transparent',
   },
-  selected: { backgroundColor: colors.surface, boxShadow: SHADOWS.segment },
+  selected: {
+    borderColor: colors.borderRaised,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.segment,
+  },
 }));

@@ -122,6 +122,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: SPACING.card,
     paddingRight: 4,
     borderRadius: RADII.button,
+    borderWidth: 1,
+    borderColor: colors.borderRaised,
     backgroundColor: colors.toastBackground,
     boxShadow: SHADOWS.toast,
   },

@@ -4,6 +4,8 @@ export const LIGHT_COLORS = {
   surfaceMuted: '#F1F5F9',
   border: '#E2E8F0',
   borderStrong: '#CBD5E1',
+  /** Replaces the shadow of a raised element, which a dark background hides. */
+  borderRaised: 'transparent',
   text: '#0F172A',
   textMuted: '#64748B',
   textOnMuted: '#475569',
@@ -37,6 +39,7 @@ export const DARK_COLORS: Colors = {
   surfaceMuted: '#334155',
   border: '#334155',
   borderStrong: '#475569',
+  borderRaised: '#64748B',
   text: '#F8FAFC',
   textMuted: '#94A3B8',
   textOnMuted: '#CBD5E1',
