@@ -19,7 +19,7 @@ export const app = {
     message: 'Alles, was du gespeichert hast, ist noch auf diesem Handy.',
   },
   drafts: {
-    title: 'Dort weitermachen, wo du warst?',
+    title: 'Weitermachen, wo du aufgehört hast?',
     message:
       'Jotline wurde vor dem Speichern geschlossen und hat einen Entwurf behalten.',
     untitled: 'Ohne Titel',

@@ -8,9 +8,9 @@ export const backup = {
   },
   contents: {
     title: 'Inhalt der Sicherung',
-    note: 'Eine Datei mit bis zu {{megabytes}} MB, ohne Entwürfe und Einstellungen. Sie ist nicht verschlüsselt, wähle also einen privaten Ort.',
+    note: 'Eine Datei mit bis zu {{megabytes}} MB, ohne Entwürfe und Einstellungen. Sie ist nicht verschlüsselt, leg sie also an einem geschützten Ort ab.',
     empty:
-      'Es gibt noch nichts zu sichern. Lege zuerst eine Idee oder ein Projekt an.',
+      'Es gibt noch nichts zu sichern. Leg zuerst eine Idee oder ein Projekt an.',
   },
   collections: {
     categories: 'Kategorien',
@@ -56,7 +56,7 @@ export const backup = {
     upToDate: {
       title: 'Alles schon da',
       message:
-        'Diese Sicherung enthält nichts, was auf diesem Handy fehlt oder älter ist.',
+        'Alles aus dieser Sicherung ist auf diesem Handy schon vorhanden und aktuell.',
     },
     restored: {
       title: 'Sicherung übernommen',
@@ -90,10 +90,10 @@ export const backup = {
     damaged: {
       title: 'Diese Sicherung ist unvollständig oder beschädigt',
       message:
-        'Lade oder kopiere die Datei noch einmal oder öffne eine andere Sicherung.',
+        'Lade die Datei erneut herunter, kopiere sie noch einmal oder öffne eine andere Sicherung.',
     },
     newerVersion: {
-      title: 'Diese Sicherung braucht ein neueres Jotline',
+      title: 'Diese Sicherung braucht eine neuere Version von Jotline',
       message: 'Aktualisiere die App und öffne die Datei dann noch einmal.',
     },
     invalidRecord: {

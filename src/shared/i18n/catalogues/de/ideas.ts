@@ -32,13 +32,13 @@ export const ideas = {
   },
   noResults: {
     title: 'Keine Treffer',
-    message: 'Prüf die Schreibweise oder versuch es mit weniger Wörtern.',
+    message: 'Prüfe die Schreibweise oder versuch es mit weniger Wörtern.',
     categoryMessage: 'In dieser Kategorie passt nichts zu deiner Suche.',
     searchAll: 'In allen Ideen suchen',
   },
   emptyCategory: {
     title: 'Hier gibt es keine Ideen',
-    message: 'Tipp auf +, um die erste Idee in dieser Kategorie anzulegen.',
+    message: 'Tippe auf +, um die erste Idee in dieser Kategorie anzulegen.',
     uncategorisedMessage: 'Jede Idee hat eine Kategorie.',
   },
   editor: {
@@ -57,7 +57,7 @@ export const ideas = {
     title: 'Diese Idee löschen?',
     message: 'Das lässt sich nicht rückgängig machen.',
     convertedMessage:
-      'Das Projekt bleibt erhalten und behält die Idee so, wie sie bei der Umwandlung war.',
+      'Das Projekt bleibt bestehen und behält die Idee so, wie sie bei der Umwandlung war.',
     confirm: 'Idee löschen',
   },
   share: {

@@ -88,7 +88,7 @@ export const backup = {
       message: 'Vuelve a descargar o copiar el archivo, o abre otra copia.',
     },
     newerVersion: {
-      title: 'Esta copia necesita un Jotline más reciente',
+      title: 'Esta copia necesita una versión más reciente de Jotline',
       message: 'Actualiza la app y vuelve a abrir el archivo.',
     },
     invalidRecord: {
@@ -106,7 +106,6 @@ export const backup = {
   reasons: {
     invalidValue: '«{{field}}» falta o no es válido.',
     duplicateValue: 'Otro elemento tiene el mismo «{{field}}».',
-    missingReference:
-      '«{{field}}» no remite a ningún elemento que corresponda.',
+    missingReference: '«{{field}}» no remite a ningún elemento válido.',
   },
 } as const;

@@ -11,7 +11,7 @@ export const settings = {
     title: 'Acerca de',
     headline: 'Tus datos se quedan en este dispositivo',
     message:
-      'Sin cuenta, sin anuncios, sin analíticas. Jotline nunca se conecta a internet.',
+      'Sin cuenta, sin anuncios, sin rastreo. Jotline nunca se conecta a internet.',
     version: 'Jotline {{version}}',
   },
 };

@@ -91,7 +91,7 @@ export const backup = {
         'Téléchargez ou copiez de nouveau le fichier, ou ouvrez une autre sauvegarde.',
     },
     newerVersion: {
-      title: 'Cette sauvegarde exige un Jotline plus récent',
+      title: 'Cette sauvegarde nécessite une version plus récente de Jotline',
       message: 'Mettez l’application à jour, puis rouvrez le fichier.',
     },
     invalidRecord: {

@@ -16,7 +16,7 @@ export const categories = {
     color: 'Couleur',
   },
   empty: {
-    title: 'Aucune catégorie',
+    title: 'Pas encore de catégories',
     message: 'Classez vos idées par thème, comme Maison, Travail ou Voyages.',
   },
   delete: {

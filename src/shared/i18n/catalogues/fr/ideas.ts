@@ -11,7 +11,7 @@ export const ideas = {
   },
   newIdea: {
     title: 'Nouvelle idée',
-    noteHint: 'Notez-la par écrit',
+    noteHint: 'Mettez-la par écrit',
     sketchHint: 'Dessinez-la à la main',
   },
   search: {
