@@ -31,6 +31,7 @@ function scaleTextProps<Props extends ScalableProps>(
 export function applyFontScale(fontScale: number) {
   transformProps(Text, props => scaleTextProps(props, fontScale));
   transformProps(TextInput, props => scaleTextProps(props, fontScale));
+  document.body.style.setProperty('--font-scale', String(fontScale));
 
   const reportFontScale = () => {
     Dimensions.get('window').fontScale = fontScale;

@@ -51,15 +51,22 @@ textarea {
   field-sizing: content;
 }
 
-/* The app draws the arrow of a select input. */
+/* The app draws the arrow of a select input. On a phone its value is body text. */
 select {
   appearance: none;
+  font-size: calc(16px * min(var(--font-scale, 1), 2)) !important;
   text-overflow: ellipsis;
 }
 
-/* This matches Text and TextInput. Yoga gives them no automatic minimum width. */
+/* This matches Text and TextInput. In Yoga they have no automatic minimum width, and do not shrink. */
 :where([dir='auto']) {
   min-width: 0;
+  flex-shrink: 0;
+}
+
+/* A sheet that opens at launch focuses its backdrop. */
+[role='dialog'] button:empty {
+  outline: none;
 }
 
 /*

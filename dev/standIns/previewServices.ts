@@ -35,12 +35,12 @@ function getDeviceLocale() {
 }
 
 async function injectFault(sql: string) {
-  const readMode = isReadStatement(sql) ? getParameter('reads') : null;
-  const writeMode = isWriteStatement(sql) ? getParameter('writes') : null;
-  if (readMode === 'slow') {
+  const getReadMode = () => isReadStatement(sql) && getParameter('reads');
+  const writeMode = isWriteStatement(sql) && getParameter('writes');
+  if (getReadMode() === 'slow') {
     await new Promise(resolve => setTimeout(resolve, SLOW_READ_MILLISECONDS));
   }
-  if (readMode === 'fail' || writeMode === 'fail') {
+  if (getReadMode() === 'fail' || writeMode === 'fail') {
     throw new Error(`Injected failure: sql=${sql}`);
   }
 }
@@ -55,6 +55,8 @@ async function openRepository(driver: SqlDriver) {
   let isMigrated = false;
   const repository = await openSqlRepository({
     async execute(sql, parameters) {
+      // The benchmark counts these events.
+      dispatchEvent(new Event('sql-statement'));
       if (isMigrated) {
         await injectFault(sql);
         if (isReadStatement(sql) && getParameter('reads') === 'empty') {
