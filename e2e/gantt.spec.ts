@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, openPreview, test } from './support';
+import { findBar, getCenter } from './support/gantt';
 
 const DAY_WIDTH = 10;
 const TASK_TITLE = 'Clear the lawn';
@@ -11,16 +12,6 @@ function getRow(page: Page, title = TASK_TITLE) {
     .getByRole('button', { name: new RegExp(`^${title},`) });
 }
 
-async function getBar(page: Page, title = TASK_TITLE) {
-  const labelTestId = await getRow(page, title).getAttribute('data-testid');
-  return page.getByTestId(labelTestId.replace('label', 'bar'));
-}
-
-async function getCenter(locator: Locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 async function pressDown(page: Page, locator: Locator) {
   const { x, y } = await getCenter(locator);
   await page.mouse.move(x, y);
@@ -30,7 +21,7 @@ async function pressDown(page: Page, locator: Locator) {
 }
 
 async function longPressBar(page: Page) {
-  const moveBy = await pressDown(page, await getBar(page));
+  const moveBy = await pressDown(page, await findBar(getRow(page)));
   await expect(page.getByTestId('gantt-due-handle')).toBeVisible();
   return moveBy;
 }
@@ -91,7 +82,7 @@ for (const { end, dayOffset, expectedDates } of RESIZE_CASES) {
 test('scrolls the dates, but not the labels, with the wheel', async ({
   page,
 }) => {
-  const bar = await getBar(page);
+  const bar = await findBar(getRow(page));
   const barCenter = await getCenter(bar);
   const labelCenter = await getCenter(getRow(page));
 
@@ -105,7 +96,7 @@ test('scrolls the dates, but not the labels, with the wheel', async ({
 });
 
 test('opens the form with a tap on a bar', async ({ page }) => {
-  const { x, y } = await getCenter(await getBar(page));
+  const { x, y } = await getCenter(await findBar(getRow(page)));
 
   await page.mouse.click(x, y);
 
