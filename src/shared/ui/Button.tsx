@@ -4,6 +4,7 @@ import { Icon } from './Icon';
 import type { ColorName } from './theme/colors';
 import { createThemedStyles } from './theme/ThemeProvider';
 import { RADII } from './theme/tokens';
+import { useHasLargeText } from './theme/useLayout';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const VARIANTS = {
@@ -37,12 +38,14 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { frame, color } = VARIANTS[variant];
+  // Large text needs the width that the icon takes.
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       {...touchableProps}
       style={[styles.button, isCompact && styles.compact, styles[frame], style]}
     >
-      {icon && (
+      {icon && !hasLargeText && (
         <Icon
           icon={icon}
           size={isCompact ? 18 : 20}

@@ -53,7 +53,7 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 4 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

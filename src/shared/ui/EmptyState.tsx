@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.screen,
+    paddingTop: SPACING.gap,
   },
   column: { width: '100%', maxWidth: 320, gap: SPACING.gap },
   text: { textAlign: 'center' },

@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { createThemedStyles } from './theme/ThemeProvider';
-import { RADII } from './theme/tokens';
+import { RADII, TYPOGRAPHY } from './theme/tokens';
 import { useAnnouncement } from './useAnnouncement';
 
 const APPEARANCES = {
@@ -17,12 +17,19 @@ interface InlineMessageProps {
   message: string;
   /** `banner` is an error on its own surface, for a whole form or sheet. */
   kind?: keyof typeof APPEARANCES;
+  maxFontScale?: number;
 }
 
 /** A screen reader announces the message when it appears or changes. */
-export function InlineMessage({ message, kind = 'error' }: InlineMessageProps) {
+export function InlineMessage({
+  message,
+  kind = 'error',
+  maxFontScale = 2,
+}: InlineMessageProps) {
   const styles = useStyles();
   const { icon, color } = APPEARANCES[kind];
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const lineHeight = TYPOGRAPHY.secondary.lineHeight * fontScale;
   useAnnouncement(message);
 
   return (
@@ -31,10 +38,15 @@ export function InlineMessage({ message, kind = 'error' }: InlineMessageProps) {
       role="alert"
       style={[styles.row, kind === 'banner' && styles.banner]}
     >
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={icon} size={16} color={color} />
       </View>
-      <AppText variant="secondary" color={color} style={styles.text}>
+      <AppText
+        variant="secondary"
+        color={color}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.text}
+      >
         {message}
       </AppText>
     </View>
@@ -48,6 +60,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.input,
     backgroundColor: colors.dangerSurface,
   },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 }));

@@ -54,13 +54,17 @@ export function ScreenScrollView({
 /** A bar below the scrolling content, for the main action of a screen. */
 export function ScreenFooter({ children }: PropsWithChildren) {
   const styles = useStyles();
-  const paddingHorizontal = useContentMargin();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gap);
-  return (
-    <View style={[styles.footer, { paddingHorizontal, paddingBottom }]}>
-      {children}
-    </View>
-  );
+  const margin = useContentMargin();
+  const { left, right, bottom } = useSafeAreaInsets();
+  // The bar reaches across the side insets, and its content stays clear of them.
+  const insetStyle = {
+    marginLeft: -left,
+    marginRight: -right,
+    paddingLeft: left + margin,
+    paddingRight: right + margin,
+    paddingBottom: Math.max(bottom, SPACING.gap),
+  };
+  return <View style={[styles.footer, insetStyle]}>{children}</View>;
 }
 
 const useStyles = createThemedStyles(colors => ({

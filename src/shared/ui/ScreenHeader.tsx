@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { COMPACT_FONT_SCALE, SPACING } from './theme/tokens';
@@ -10,6 +10,8 @@ import { useContentMargin } from './theme/useLayout';
 
 // Aligns the icons, rather than their touch targets, with the content below.
 const ICON_INSET = 12;
+// In a shorter window, such as a phone in landscape, the content needs the tab title's space.
+const MIN_HEIGHT_WITH_TAB_TITLE = 500;
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
@@ -70,6 +72,9 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, subtitle }: TabHeaderProps) {
   const paddingHorizontal = useContentMargin();
+  if (useWindowDimensions().height < MIN_HEIGHT_WITH_TAB_TITLE) {
+    return <View style={styles.topMargin} />;
+  }
   return (
     <View style={[styles.tabHeader, { paddingHorizontal }]}>
       <AppText role="heading" variant="tabTitle">
@@ -93,5 +98,6 @@ const styles = StyleSheet.create({
   title: { flex: 1, paddingHorizontal: 8, paddingVertical: 4 },
   titleRow: { paddingBottom: 8 },
   titleText: { lineHeight: 20 },
+  topMargin: { height: 8 },
   tabHeader: { paddingTop: 12, paddingBottom: SPACING.gap },
 });

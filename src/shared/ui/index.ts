@@ -29,6 +29,7 @@ export {
   QueryFallbackScreen,
 } from './QueryFallback';
 export { RadioRow } from './RadioRow';
+export { RecordTitle } from './RecordTitle';
 export { Screen, ScreenFooter, ScreenScrollView } from './Screen';
 export { ScreenHeader, TabHeader } from './ScreenHeader';
 export { SectionLabel } from './SectionLabel';

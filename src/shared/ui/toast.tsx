@@ -1,4 +1,9 @@
-import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -18,6 +23,9 @@ interface ToastAction {
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;
+const MAX_FONT_SCALE = 1.5;
+// With less width for the message, scaled by the font size, the action moves below it.
+const MIN_MESSAGE_WIDTH = 130;
 
 /** Toasts render beneath a sheet, so an error inside a sheet must be inline. */
 export function showToast(message: string, action?: ToastAction): void {
@@ -40,6 +48,7 @@ interface ToastContentProps {
 
 function ToastContent({ message, action }: ToastContentProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const marginHorizontal = useContentMargin() + (left + right) / 2;
   return (
@@ -47,8 +56,13 @@ function ToastContent({ message, action }: ToastContentProps) {
       <AppText
         variant="secondary"
         color="textOnPrimary"
-        maxFontSizeMultiplier={1.5}
-        style={styles.message}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[
+          styles.message,
+          {
+            flexBasis: MIN_MESSAGE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+          },
+        ]}
       >
         {message}
       </AppText>
@@ -58,7 +72,7 @@ function ToastContent({ message, action }: ToastContentProps) {
             variant="secondary"
             weight="semibold"
             color="toastAction"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {action.label}
           </AppText>
@@ -117,7 +131,10 @@ const useStyles = createThemedStyles(colors => ({
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     minHeight: 48,
     paddingLeft: SPACING.card,
     paddingRight: 4,
@@ -127,6 +144,11 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.toastBackground,
     boxShadow: SHADOWS.toast,
   },
-  message: { flex: 1, paddingVertical: 12, paddingRight: SPACING.gap },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingVertical: 12,
+    paddingRight: SPACING.gap,
+  },
   action: { justifyContent: 'center', paddingHorizontal: SPACING.gap },
 }));

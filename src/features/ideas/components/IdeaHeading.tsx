@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWrite } from '../../../shared/query';
-import { AppText, Badge, Touchable, useSheet } from '../../../shared/ui';
+import { Badge, RecordTitle, Touchable, useSheet } from '../../../shared/ui';
 import { CategoryPickerSheet } from '../../categories';
 import { changeIdeaCategory } from '../application/changeIdeaCategory';
 import type { IdeaDetail } from '../hooks/useIdeaDetail';
@@ -17,9 +17,7 @@ export function IdeaHeading({ idea, category }: IdeaDetail) {
 
   return (
     <View style={styles.heading}>
-      <AppText selectable role="heading" variant="heading">
-        {idea.title}
-      </AppText>
+      <RecordTitle>{idea.title}</RecordTitle>
       <View style={styles.badges}>
         <Touchable
           aria-label={t('ideas.detail.changeCategory', { name: categoryName })}

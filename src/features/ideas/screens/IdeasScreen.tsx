@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { IdeaKind } from '../../../shared/domain/entities';
 import { QueryFallback, Screen, TabHeader } from '../../../shared/ui';
 import { IdeaFilterBar } from '../components/IdeaFilterBar';
@@ -10,12 +9,8 @@ import { NoMatchesState } from '../components/NoMatchesState';
 import { useIdeaList } from '../hooks/useIdeaList';
 import { useOpenIdeaEditor } from '../hooks/useOpenIdeaEditor';
 
-// In a shorter window, such as a phone in landscape, the list needs the title's space.
-const MIN_HEIGHT_WITH_TITLE = 500;
-
 export function IdeasScreen() {
   const { t } = useTranslation();
-  const hasRoomForTitle = useWindowDimensions().height >= MIN_HEIGHT_WITH_TITLE;
   const openEditor = useOpenIdeaEditor();
   const list = useIdeaList();
   const { results, ideaCount, categories, filter, setFilter } = list;
@@ -57,16 +52,12 @@ export function IdeasScreen() {
 
   return (
     <Screen>
-      {hasRoomForTitle && (
-        <TabHeader
-          title={t('app.tabs.ideas')}
-          subtitle={
-            hasIdeas
-              ? t('categories.ideaCount', { count: ideaCount })
-              : undefined
-          }
-        />
-      )}
+      <TabHeader
+        title={t('app.tabs.ideas')}
+        subtitle={
+          hasIdeas ? t('categories.ideaCount', { count: ideaCount }) : undefined
+        }
+      />
       {hasIdeas && (
         <IdeaFilterBar
           categories={categories}

@@ -11,7 +11,6 @@ import {
   DateRangeField,
   EmailField,
   FormScreen,
-  TextField,
   useFormSource,
   type FormSource,
 } from '../../../shared/forms';
@@ -20,6 +19,7 @@ import { useToday } from '../../../shared/services';
 import { QueryFallbackScreen } from '../../../shared/ui';
 import { saveMilestone } from '../application/milestoneUseCases';
 import { DeleteMilestoneButton } from '../components/forms/DeleteMilestoneButton';
+import { TitleField } from '../components/forms/TitleField';
 import { milestoneSchema, toScheduledValues } from '../domain/formValues';
 import { usePlanItemForm } from '../hooks/usePlanItemForm';
 
@@ -52,13 +52,7 @@ function MilestoneForm({ source }: { source: MilestoneFormSource }) {
       form={form}
       title={t(record ? 'projects.milestone.edit' : 'projects.milestone.new')}
     >
-      <TextField
-        name="title"
-        label={t('forms.title')}
-        maxLength={MAX_TITLE_LENGTH}
-        autoFocus={record === null}
-        returnKeyType="done"
-      />
+      <TitleField maxLength={MAX_TITLE_LENGTH} autoFocus={record === null} />
       <DateRangeField
         projectRange={project}
         isOverdue={isMilestoneOverdue({ dueDate }, progress, today)}

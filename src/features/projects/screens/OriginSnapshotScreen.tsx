@@ -7,6 +7,7 @@ import {
   AppText,
   Card,
   QueryFallback,
+  RecordTitle,
   Screen,
   ScreenHeader,
   ScreenScrollView,
@@ -17,9 +18,7 @@ function SnapshotContent({ title, body, sketch }: IdeaContent) {
   const { t } = useTranslation();
   return (
     <ScreenScrollView>
-      <AppText selectable role="heading" variant="heading">
-        {title}
-      </AppText>
+      <RecordTitle>{title}</RecordTitle>
       <AppText variant="secondary" color="textMuted">
         {t('projects.origin.snapshotHint')}
       </AppText>

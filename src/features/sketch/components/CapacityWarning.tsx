@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  COMPACT_FONT_SCALE,
   createThemedStyles,
   IconButton,
   InlineMessage,
@@ -32,7 +33,11 @@ export function CapacityWarning({
   return (
     <View style={styles.warning}>
       <View style={styles.message}>
-        <InlineMessage kind="warning" message={t(MESSAGE_KEYS[capacity])} />
+        <InlineMessage
+          kind="warning"
+          maxFontScale={COMPACT_FONT_SCALE}
+          message={t(MESSAGE_KEYS[capacity])}
+        />
       </View>
       {canClose && (
         <IconButton

@@ -68,5 +68,5 @@ export const ProjectOverview = memo(function ProjectOverview({
 const styles = StyleSheet.create({
   overview: { gap: SPACING.gap, paddingBottom: 4 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
 });

@@ -10,13 +10,12 @@ import {
   AppText,
   COMPACT_FONT_SCALE,
   ProgressRing,
+  RecordTitle,
   SPACING,
+  useHasLargeText,
 } from '../../../../shared/ui';
 import { useProgressText } from '../../hooks/useProgressText';
 import { StatusBadge } from '../StatusBadge';
-
-// A longer title would fill a small screen in the heading size.
-const MAX_HEADING_LENGTH = 50;
 
 interface ProjectSummaryBlockProps {
   project: Project;
@@ -32,17 +31,11 @@ export function ProjectSummaryBlock({
   const { formatRange } = useDateFormatter();
   const progressText = useProgressText(progress);
   const percent = calculateProgressPercent(progress);
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.block}>
-      <View style={styles.heading}>
-        <AppText
-          role="heading"
-          variant={
-            project.title.length > MAX_HEADING_LENGTH ? 'cardTitle' : 'heading'
-          }
-        >
-          {project.title}
-        </AppText>
+    <View style={[styles.block, !hasLargeText && styles.row]}>
+      <View style={[styles.heading, !hasLargeText && styles.fill]}>
+        <RecordTitle>{project.title}</RecordTitle>
         <View style={styles.details}>
           <StatusBadge status={project.status} />
           <AppText variant="secondary" color="textMuted" style={styles.dates}>
@@ -58,7 +51,7 @@ export function ProjectSummaryBlock({
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent ?? 0}
-        style={styles.progress}
+        style={[styles.progress, hasLargeText && styles.inlineProgress]}
       >
         <ProgressRing isAnimated size={56} percent={percent} />
         {percent !== null && (
@@ -77,8 +70,10 @@ export function ProjectSummaryBlock({
 }
 
 const styles = StyleSheet.create({
-  block: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.gap },
-  heading: { flex: 1, gap: 6, paddingTop: 4 },
+  block: { gap: SPACING.gap },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  fill: { flex: 1 },
+  heading: { gap: 6, paddingTop: 4 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -88,4 +83,5 @@ const styles = StyleSheet.create({
   },
   dates: { flexShrink: 1 },
   progress: { alignItems: 'center', gap: 2 },
+  inlineProgress: { flexDirection: 'row', gap: SPACING.gap },
 });

@@ -14,6 +14,7 @@ import {
   Icon,
   SPACING,
   Touchable,
+  useHasLargeText,
 } from '../../../../shared/ui';
 import { useScheduleMarks } from '../../hooks/useScheduleMarks';
 import { CardSegment } from './CardSegment';
@@ -37,6 +38,7 @@ export const TaskRow = memo(function TaskRow({
   const navigation = useRootNavigation();
   const isOverdue = isTaskOverdue(task, useToday());
   const marks = useScheduleMarks(task, project, isOverdue);
+  const hasLargeText = useHasLargeText();
   const hasNotes = task.notes !== '';
 
   return (
@@ -86,7 +88,7 @@ export const TaskRow = memo(function TaskRow({
               )}
             </View>
           </View>
-          <AvatarStack addresses={task.responsibleEmails} />
+          {!hasLargeText && <AvatarStack addresses={task.responsibleEmails} />}
         </Touchable>
       </View>
     </CardSegment>

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { TextField } from '../../../../shared/forms';
+import { TitleField } from './TitleField';
 
 interface TitleAndTextFieldsProps {
   maxTitleLength: number;
@@ -19,18 +19,13 @@ export function TitleAndTextFields({
   shouldFocusTitle,
   textField,
 }: TitleAndTextFieldsProps) {
-  const { t } = useTranslation();
   const textInputRef = useRef<TextInput>(null);
   return (
     <>
-      <TextField
-        name="title"
-        label={t('forms.title')}
+      <TitleField
         maxLength={maxTitleLength}
         autoFocus={shouldFocusTitle}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => textInputRef.current?.focus()}
+        onNext={() => textInputRef.current?.focus()}
       />
       <TextField {...textField} ref={textInputRef} multiline />
     </>

@@ -59,7 +59,7 @@ export const ProjectCard = memo(function ProjectCard({
     >
       <View style={styles.row}>
         <View style={styles.heading}>
-          <AppText variant="cardTitle" numberOfLines={2}>
+          <AppText variant="cardTitle" numberOfLines={3}>
             {project.title}
           </AppText>
           <View style={styles.dates}>

@@ -56,7 +56,7 @@ export function ProjectsEmptyState({
         <Button icon={Plus} label={t('projects.new')} onPress={onCreate} />
       ) : (
         <Button
-          variant="secondary"
+          variant="secondaryAccent"
           label={t('projects.empty.showActive')}
           onPress={onShowActive}
         />

@@ -7,6 +7,7 @@ import {
   CardGroup,
   ListRow,
   Sheet,
+  useHasLargeText,
   type SheetController,
 } from '../../../../shared/ui';
 import { listResponsiblePeople } from '../../domain/nextSteps';
@@ -20,6 +21,7 @@ interface NextStepsSheetProps {
 function PersonList({ plan, controller }: NextStepsSheetProps) {
   const { t } = useTranslation();
   const { shareNextSteps } = useSharePlan(plan);
+  const hasLargeText = useHasLargeText();
   const people = listResponsiblePeople(plan);
 
   if (people.length === 0) {
@@ -43,7 +45,7 @@ function PersonList({ plan, controller }: NextStepsSheetProps) {
         {people.map(({ address, openTaskCount: count }) => (
           <ListRow
             key={address}
-            leading={<Avatar address={address} size={36} />}
+            leading={!hasLargeText && <Avatar address={address} size={36} />}
             title={address}
             subtitle={
               count === 0

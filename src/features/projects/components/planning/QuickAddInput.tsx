@@ -87,5 +87,9 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.primary,
   },
-  message: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },
+  message: {
+    paddingHorizontal: SPACING.card,
+    paddingTop: 8,
+    paddingBottom: SPACING.gap,
+  },
 }));

@@ -62,6 +62,7 @@ export function ShiftPreview({ result }: { result: ShiftResult }) {
             variant="secondary"
             weight="semibold"
             color="primaryText"
+            style={styles.newDates}
           >
             {newDates}
           </AppText>
@@ -92,5 +93,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.background,
   },
   dates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  oldDates: { textDecorationLine: 'line-through' },
+  newDates: { flexShrink: 1 },
+  oldDates: { flexShrink: 1, textDecorationLine: 'line-through' },
 }));

@@ -20,7 +20,7 @@ export const sketch = {
   },
   capacity: {
     almostFull: 'Diese Skizze ist fast voll.',
-    full: 'Diese Skizze ist voll. Radiere etwas weg, um weiterzuzeichnen, oder speichere sie so.',
+    full: 'Diese Skizze ist voll. Radiere etwas weg, um weiterzuzeichnen, oder speichere sie, wie sie ist.',
   },
   errors: {
     empty: 'Zeichne etwas, bevor du speicherst.',

@@ -30,9 +30,9 @@ export const projects = {
     archivedCount_one: '{{count, number}} archivado',
     archivedCount_many: '{{count, number}} archivados',
     archivedCount_other: '{{count, number}} archivados',
-    overdueCount_one: '{{count, number}} atrasada',
-    overdueCount_many: '{{count, number}} atrasadas',
-    overdueCount_other: '{{count, number}} atrasadas',
+    overdueCount_one: '{{count, number}} con retraso',
+    overdueCount_many: '{{count, number}} con retraso',
+    overdueCount_other: '{{count, number}} con retraso',
     nextUp: 'Lo siguiente',
   },
   empty: {
@@ -58,7 +58,7 @@ export const projects = {
     gantt: 'Gantt',
     showMore: 'Mostrar más',
     showLess: 'Mostrar menos',
-    emptyTitle: 'Aún no hay nada planeado',
+    emptyTitle: 'Aún no hay nada planificado',
     emptyMessage: 'Añade la primera tarea o pega una lista entera.',
   },
   origin: {
@@ -109,7 +109,7 @@ export const projects = {
     done: 'Se ha eliminado «{{title}}»',
     contents: 'Esto también elimina {{contents}}.',
     ideaStays: 'La idea original se conserva.',
-    permanent: 'No se puede deshacer.',
+    permanent: 'Esta acción no se puede deshacer.',
   },
   share: {
     responsible: 'Responsables: {{addresses}}',

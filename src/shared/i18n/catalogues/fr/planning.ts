@@ -56,7 +56,7 @@ export const planning = {
     dueClamped:
       'Le projet ne peut pas finir avant de commencer : son échéance s’arrête à sa date de début.',
     invalidAmount: 'Saisissez un nombre entier de 1 à {{maxAmount}}',
-    noDates: 'Il n’y a ici aucune date à décaler.',
+    noDates: 'Il n’y a aucune date à décaler.',
     outOfRange: 'Les dates doivent rester entre 1900 et 2199.',
     confirmEarlier: 'Avancer de {{duration}}',
     confirmLater: 'Reporter de {{duration}}',

@@ -36,7 +36,7 @@ export const projects = {
     nextUp: 'À suivre',
   },
   empty: {
-    allTitle: 'Pas encore de projet',
+    allTitle: 'Pas encore de projets',
     activeTitle: 'Aucun projet actif',
     activeMessage: 'Créez-en un, ou convertissez l’une de vos idées.',
     doneTitle: 'Aucun projet terminé',
