@@ -19,6 +19,8 @@ const ENTRY_PATTERN =
   /[^@<>,;"“„\n\r]+,[^@<>,;"“„\n\r]+<[^<>]*>|(?:["“„][^"“”\n\r]*["“”]|[^,;\n\r])+/g;
 // Contact apps wrap copied addresses in zero-width and direction marks.
 const FORMAT_CHARACTER_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
+// Outlook puts an address in quotes or brackets, and a sentence ends after one.
+const SURROUNDING_PUNCTUATION_PATTERN = /^['"‘“„([]+|['"’”“)\].!?]+$/g;
 
 export function isEmailAddress(text: string): boolean {
   return (
@@ -32,6 +34,7 @@ function normalizeAddress(text: string): string {
   return text
     .trim()
     .toLowerCase()
+    .replace(SURROUNDING_PUNCTUATION_PATTERN, '')
     .replace(/^mailto:/, '');
 }
 

@@ -37,9 +37,9 @@ export function normalizeSearchText(text: string): string {
     .replace(/[“”„«»]/g, '"');
 }
 
-/** Returns the distinct normalised words of `text`. */
+/** Returns the distinct normalised words of `text`, without double quotes. */
 export function splitSearchWords(text: string): string[] {
-  return [...new Set(normalizeSearchText(text).match(/\S+/g))];
+  return [...new Set(normalizeSearchText(text).match(/[^\s"]+/g))];
 }
 
 /** Returns the start of `text` on one line, with at most `maxLength` code points. */

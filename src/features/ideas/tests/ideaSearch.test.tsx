@@ -30,6 +30,7 @@ describe('the search', () => {
     ['kuche', 'Küche'],
     ['strasse', 'Straße'],
     ['oeuvre', 'Œuvre'],
+    ['„green tiles“', 'Küche'],
     ['%', '50% off'],
     ['_', 'a_b'],
     ['  TILES küche ', 'Küche'],

@@ -13,6 +13,15 @@ describe('parseTaskTitles', () => {
     '(3) Buy paint',
     '1.2. Buy paint',
     'b) Buy paint',
+    'o\tBuy paint',
+    '§\tBuy paint',
+    'a.\tBuy paint',
+    'iv.\tBuy paint',
+    '•\u2060  \u2060Buy paint',
+    '1.\u2060 \u2060Buy paint',
+    '▪️ Buy paint',
+    '👉 Buy paint',
+    '1️⃣ Buy paint',
     '[ ] Buy paint',
     '- [x] Buy paint',
     '1. [ ] Buy paint',
@@ -31,6 +40,10 @@ describe('parseTaskTitles', () => {
     '2026. A new year',
     '*Urgent* call',
     '[Kitchen] tiles',
+    'o llamar a Ana',
+    '§ 5 der Satzung lesen',
+    'z. B. Fliesen',
+    '👩‍🔧 Call the plumber',
   ])('keeps %j as it is', line => {
     expect(parseTaskTitles(`${line}\nSand`)).toEqual([line, 'Sand']);
   });

@@ -18,6 +18,11 @@ describe('commitPendingEmails', () => {
     '“Doe, Ana” <ana@example.org>',
     'Doe, Ana <ana@example.org>',
     'ana@example.org <ana@example.org>',
+    "'ana@example.org'",
+    "'ana@example.org' <ana@example.org>",
+    'Ana Doe (ana@example.org) <ana@example.org>',
+    'ana@example.org.',
+    '[mailto:ana@example.org]',
     'mailto:ana@example.org',
     '\u202Aana@example.org\u202C',
   ])('reads %p as ana@example.org', text => {
@@ -54,6 +59,12 @@ describe('commitPendingEmails', () => {
       value: { addresses: [], pendingText: expect.stringMatching(/\S/) },
       problem: 'emailInvalid',
     });
+  });
+
+  it('keeps an apostrophe inside an address', () => {
+    expect(commitText("o'brien@example.org").value.addresses).toEqual([
+      "o'brien@example.org",
+    ]);
   });
 
   it('adds the valid addresses of a list and keeps the invalid one pending', () => {
