@@ -15,12 +15,15 @@ const MIN_INPUT_WIDTH = 156;
 interface DateRangeFieldProps {
   /** Dates outside it are allowed, and show a warning. */
   projectRange?: DateRange;
+  /** The pickers of an empty range open on this date, or on today if that is later. */
+  earliestDefaultDate?: CalendarDate | null;
   isOverdue?: boolean;
 }
 
 /** Edits the form values `startDate` and `dueDate`. */
 export function DateRangeField({
   projectRange,
+  earliestDefaultDate = projectRange?.startDate,
   isOverdue = false,
 }: DateRangeFieldProps) {
   const { t } = useTranslation();
@@ -31,6 +34,10 @@ export function DateRangeField({
   const due = useController<DateRange, 'dueDate'>({ name: 'dueDate' });
   const { containerRef } = useFieldFocus(due.field.ref);
   const range = { startDate: start.field.value, dueDate: due.field.value };
+  const defaultDate =
+    earliestDefaultDate && earliestDefaultDate > today
+      ? earliestDefaultDate
+      : today;
   const hasError = due.fieldState.invalid;
   const columnStyle = { flexGrow: 1, flexBasis: MIN_INPUT_WIDTH * fontScale };
 
@@ -53,7 +60,7 @@ export function DateRangeField({
             label={t('forms.dates.startDate')}
             clearLabel={t('forms.dates.clearStart')}
             value={range.startDate}
-            defaultDate={range.dueDate ?? today}
+            defaultDate={range.dueDate ?? defaultDate}
             onChange={date => {
               changeDate(start, date);
             }}
@@ -67,7 +74,7 @@ export function DateRangeField({
             label={t('forms.dates.dueDate')}
             clearLabel={t('forms.dates.clearDue')}
             value={range.dueDate}
-            defaultDate={range.startDate ?? today}
+            defaultDate={range.startDate ?? defaultDate}
             hasError={hasError}
             onChange={date => {
               changeDate(due, date);

@@ -58,7 +58,7 @@ function TaskForm({ source, defaultMilestoneId }: TaskFormProps) {
           maxLength: MAX_TASK_NOTES_LENGTH,
         }}
       />
-      <TaskDatesField project={project} />
+      <TaskDatesField project={project} milestones={milestones} />
       {milestones.length > 0 && <MilestoneField milestones={milestones} />}
       <EmailField />
       <DoneField />

@@ -14,14 +14,26 @@ import {
 import type { TaskValues } from '../../domain/formValues';
 import { MilestoneSelect } from '../MilestoneSelect';
 
-export function TaskDatesField({ project }: { project: Project }) {
+interface TaskDatesFieldProps {
+  project: Project;
+  milestones: Milestone[];
+}
+
+export function TaskDatesField({ project, milestones }: TaskDatesFieldProps) {
   const today = useToday();
-  const [dueDate, done] = useWatch<TaskValues, ['dueDate', 'done']>({
-    name: ['dueDate', 'done'],
+  const [dueDate, done, milestoneId] = useWatch<
+    TaskValues,
+    ['dueDate', 'done', 'milestoneId']
+  >({
+    name: ['dueDate', 'done', 'milestoneId'],
   });
+  const milestone = milestones.find(({ id }) => id === milestoneId);
   return (
     <DateRangeField
       projectRange={project}
+      earliestDefaultDate={
+        milestone?.startDate ?? milestone?.dueDate ?? project.startDate
+      }
       isOverdue={isTaskOverdue({ dueDate, done }, today)}
     />
   );
