@@ -24,20 +24,23 @@ export function useQuickAdd(projectId: string) {
   const lastWriteRef = useRef<Promise<void>>(undefined);
   const [recordId] = useState(createId);
   const draftWriter = useDraftWriter({ kind: 'task', recordId, projectId });
-  const singleWrite = usePlanWrite(addTasks);
-  const listWrite = usePlanWrite(addTasks, {
+
+  const addTasksAndRemoveDraft: typeof addTasks = async (context, input) => {
+    const change = await addTasks(context, input);
+    await context.transaction.drafts.deleteByRecordId(recordId);
+    return change;
+  };
+  const singleWrite = usePlanWrite(addTasksAndRemoveDraft);
+  const listWrite = usePlanWrite(addTasksAndRemoveDraft, {
     buildUndoMessage: (_change, { titles }) =>
       t('planning.quickAdd.added', { count: titles.length }),
   });
 
   /** After a restart, the task form opens this draft. */
   function updateDraft({ text: title, milestoneId }: Entry) {
-    if (title.trim() === '') {
-      draftWriter.schedule(null);
-      draftWriter.flush();
-    } else {
-      draftWriter.schedule({ title, values: { title, milestoneId } });
-    }
+    draftWriter.schedule(
+      title.trim() === '' ? null : { title, values: { title, milestoneId } },
+    );
   }
 
   function updateEntry(changes: Partial<Entry>) {
@@ -52,6 +55,8 @@ export function useQuickAdd(projectId: string) {
 
   async function writeTitles(titles: string[], milestoneId: string | null) {
     const write = titles.length > 1 ? listWrite : singleWrite;
+    // The input is already cleared, but its draft must stay until the tasks are stored.
+    draftWriter.pause();
     try {
       await write.mutateAsync({ projectId, milestoneId, titles });
     } catch {
@@ -59,6 +64,8 @@ export function useQuickAdd(projectId: string) {
       updateEntry({
         text: joinParts([...titles, entryRef.current.text], '\n'),
       });
+    } finally {
+      draftWriter.resume();
     }
   }
 

@@ -133,6 +133,35 @@ describe('inline "Add task" row', () => {
     expect(await readTitles()).toEqual(['Fill with soil', 'Sow']);
   });
 
+  it('removes the draft in the transaction that saves the task', async () => {
+    const { repository } = await typeInlineText('Sow');
+    await changeAppState('background');
+    repository.statementLog.length = 0;
+
+    await submitText(INPUT_LABEL);
+
+    const writes = repository.statementLog.filter(
+      sql => !sql.startsWith('SELECT'),
+    );
+    expect(writes.slice(0, writes.indexOf('COMMIT'))).toEqual([
+      'BEGIN',
+      expect.stringMatching(/^INSERT INTO tasks/),
+      expect.stringMatching(/^DELETE FROM drafts/),
+    ]);
+  });
+
+  it('keeps the draft when the write fails', async () => {
+    const { repository } = await typeInlineText('Sow');
+    await changeAppState('background');
+    repository.failNextWrite();
+
+    await submitText(INPUT_LABEL);
+
+    expect(await repository.drafts.listSummaries()).toMatchObject([
+      { title: 'Sow' },
+    ]);
+  });
+
   it('leaves no draft behind a saved task', async () => {
     const { repository } = await typeInlineText('Sow');
     await changeAppState('background');
