@@ -7,6 +7,7 @@ import {
 } from '../../../shared/domain/calendarDate';
 import type { Plan } from '../../../shared/domain/entities';
 import type { PlanChange } from '../../../shared/domain/planChange';
+import { isOutsideProjectRange } from '../../../shared/domain/planRules';
 
 export interface Shift {
   /** Null shifts the whole project. */
@@ -26,6 +27,8 @@ export interface ShiftResult {
   isProjectStartKept: boolean;
   /** The project's due date stops at its start date instead of passing it. */
   isProjectDueClamped: boolean;
+  /** A shift of one milestone leaves it or one of its tasks outside the project's dates. */
+  isOutsideProject: boolean;
 }
 
 function hasDates({ startDate, dueDate }: DateRange): boolean {
@@ -108,6 +111,11 @@ export function calculateShift(
     doneTaskCount: datedTasks.length - tasks.length,
     isProjectStartKept: projectShift?.isStartKept ?? false,
     isProjectDueClamped: projectShift?.isDueClamped ?? false,
+    isOutsideProject:
+      !isWholeProject &&
+      [...after.milestones, ...after.tasks].some(item =>
+        isOutsideProjectRange(item, plan.project),
+      ),
   };
 }
 

@@ -59,6 +59,16 @@ describe('Shift dates', () => {
     });
   });
 
+  it('warns once a milestone would leave the project dates', async () => {
+    await openShiftSheet();
+    await selectOption('What to shift', 'Prepare');
+    expect(screen.queryByText('Outside the project’s dates')).toBeNull();
+
+    await typeText('Amount', '10');
+
+    expect(screen.getByText('Outside the project’s dates')).toBeOnTheScreen();
+  });
+
   it('restores the dates on Undo', async () => {
     await openShiftSheet();
     await pressButton('Shift 1 week later');

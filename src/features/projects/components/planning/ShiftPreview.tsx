@@ -73,6 +73,12 @@ export function ShiftPreview({ result }: { result: ShiftResult }) {
           {explanation}
         </AppText>
       )}
+      {result.isOutsideProject && (
+        <InlineMessage
+          kind="warning"
+          message={t('common.plan.outsideProject')}
+        />
+      )}
       {result.isProjectDueClamped && (
         <InlineMessage
           kind="warning"
