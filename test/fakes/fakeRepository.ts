@@ -11,8 +11,8 @@ export { createSqlJsDriver };
 
 export type FakeRepository = Awaited<ReturnType<typeof createFakeRepository>>;
 
-// A save starts by looking up which ids are stored.
-const DRAFT_SAVE_PATTERN = /^SELECT id FROM drafts\b/;
+// A save starts by looking up the stored rows.
+const DRAFT_SAVE_PATTERN = /^SELECT \* FROM drafts\b/;
 const DRAFT_STATEMENT_PATTERN = /^(INSERT INTO|UPDATE|DELETE FROM) drafts\b/;
 
 /** Opens an in-memory database, empty or from the bytes of a database file. */

@@ -22,20 +22,20 @@ function buildPlaceholderList(count: number): string {
   return `(${Array<string>(count).fill('?').join(', ')})`;
 }
 
-async function findStoredIds(
+async function findStoredRows(
   driver: SqlDriver,
   tableName: string,
   ids: readonly string[],
-): Promise<Set<string>> {
-  const storedIds = new Set<string>();
+): Promise<Map<string, SqlRow>> {
+  const storedRows = new Map<string, SqlRow>();
   for (const batch of splitIntoBatches(ids, 1)) {
-    const rows = await driver.execute<{ id: string }>(
-      `SELECT id FROM ${tableName} WHERE id IN ${buildPlaceholderList(batch.length)}`,
+    const rows = await driver.execute<SqlRow>(
+      `SELECT * FROM ${tableName} WHERE id IN ${buildPlaceholderList(batch.length)}`,
       batch,
     );
-    rows.forEach(row => storedIds.add(row.id));
+    rows.forEach(row => storedRows.set(row.id, row));
   }
-  return storedIds;
+  return storedRows;
 }
 
 async function insertRows(
@@ -86,23 +86,21 @@ export async function saveRows(
   rows: readonly SqlRow[],
 ): Promise<void> {
   const columnNames = Object.keys(rows[0] ?? {});
-  const storedIds = await findStoredIds(
+  const storedRows = await findStoredRows(
     driver,
     tableName,
     rows.map(row => row.id),
   );
-  await updateRows(
-    driver,
-    tableName,
-    columnNames.filter(name => name !== 'id'),
-    rows.filter(row => storedIds.has(row.id)),
+  const updatedRows = rows.filter(row => storedRows.has(row.id));
+  const newRows = rows.filter(row => !storedRows.has(row.id));
+  // Each column of an update costs two parameters a row, and the upkeep of its indexes.
+  const changedColumnNames = columnNames.filter(name =>
+    updatedRows.some(row => row[name] !== storedRows.get(row.id)?.[name]),
   );
-  await insertRows(
-    driver,
-    tableName,
-    columnNames,
-    rows.filter(row => !storedIds.has(row.id)),
-  );
+  if (changedColumnNames.length > 0) {
+    await updateRows(driver, tableName, changedColumnNames, updatedRows);
+  }
+  await insertRows(driver, tableName, columnNames, newRows);
 }
 
 export async function deleteRows(

@@ -36,10 +36,36 @@ describe('save', () => {
     expect(await repository.tasks.listAll()).toEqual(editedTasks);
   });
 
+  it('stores changes to different columns in different rows', async () => {
+    const repository = await createRepositoryWithTasks();
+    const editedTasks = [
+      { ...tasks[0], title: 'Renamed' },
+      { ...tasks[1], notes: 'Annotated' },
+      ...tasks.slice(2),
+    ];
+
+    await saveRecords(repository, { tasks: editedTasks });
+
+    expect(await repository.tasks.listAll()).toEqual(editedTasks);
+  });
+
+  it('writes only the columns that changed', async () => {
+    const repository = await createRepositoryWithTasks();
+
+    await saveRecords(repository, { tasks: [{ ...tasks[0], notes: 'Oak' }] });
+
+    const update = repository.statementLog.find(sql =>
+      sql.startsWith('UPDATE'),
+    );
+    expect(update.match(/\w+(?= = )/g)).toEqual(['notes']);
+  });
+
   it('binds at most 999 parameters in a statement', async () => {
     const repository = await createRepositoryWithTasks();
 
-    await saveRecords(repository, { tasks });
+    await saveRecords(repository, {
+      tasks: tasks.map(task => ({ ...task, title: 'Renamed', notes: 'Oak' })),
+    });
 
     const parameterCounts = repository.statementLog.map(
       sql => sql.split('?').length - 1,
