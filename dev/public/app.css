@@ -78,6 +78,18 @@ select {
   visibility: hidden;
 }
 
+/*
+ * The toast's transparent host covers the window, and axe skips the contrast
+ * of any text that lies under a visible element.
+ */
+div:has(> div > [data-testid='toastAnimatedContainer']) {
+  visibility: hidden;
+}
+
+[data-testid='toastAnimatedContainer'] > * {
+  visibility: visible;
+}
+
 /* A phone's scroll indicators take no width. */
 * {
   scrollbar-width: none;

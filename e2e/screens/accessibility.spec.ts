@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { expect, test } from '../support';
+import { expect, openPreview, test } from '../support';
 import { runFlow } from './flow';
 import { FLOWS } from './flows';
 import { waitForStableLayout } from './pageTiming';
@@ -38,6 +38,18 @@ function findControlViolations(page: Page) {
       MIN_TARGET_SIZE,
     );
 }
+
+// axe reports nothing for text under an overlay, which would let every flow pass.
+test('the audit reports text with low contrast', async ({ page }) => {
+  await openPreview(page);
+  await page
+    .getByText('No ideas yet')
+    .evaluate(heading => (heading.style.color = '#DDDDDD'));
+
+  expect(await findAxeViolations(page)).toEqual([
+    expect.stringMatching(/^color-contrast: .*No ideas yet/),
+  ]);
+});
 
 for (const flow of FLOWS) {
   test(`${flow.name}: each state is accessible in both themes`, async ({

@@ -116,6 +116,7 @@ export function GanttChart({
               scroll={scroll}
               metrics={metrics}
             />
+            <View style={[styles.labelColumn, { width: labelWidth }]} />
             <RowLayer
               topRow={topRow}
               rowCount={rows.length}
@@ -170,6 +171,12 @@ const useStyles = createThemedStyles(colors => ({
     right: 0,
     height: 1,
     backgroundColor: colors.border,
+  },
+  labelColumn: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    backgroundColor: colors.surface,
   },
   labelDivider: {
     position: 'absolute',
