@@ -6,9 +6,9 @@ export const PROJECT_FLOWS: Flow[] = [
   {
     name: 'projects list',
     parameters: { seed: 'demo' },
-    async run({ t, press, checkState }) {
+    async run({ t, press, getControl, checkState }) {
       await press(t('app.tabs.projects'), 'tab');
-      await checkState('active', t('projects.list.activeCount', { count: 4 }));
+      await checkState('active', getControl('Garden planner'));
 
       await press(t('projects.status.done'), 'radio');
       await checkState('done', 'New portfolio site');
