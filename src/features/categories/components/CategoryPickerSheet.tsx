@@ -15,6 +15,8 @@ import { CategoryFormSheet } from './CategoryFormSheet';
 
 interface CategoryPickerSheetProps {
   controller: SheetController;
+  /** Names the record that gets the category. */
+  title: string;
   categoryId: string | null;
   onChange: (categoryId: string | null) => void;
 }
@@ -22,13 +24,13 @@ interface CategoryPickerSheetProps {
 /** Selects a category with one tap, or creates one, outside a form. */
 export function CategoryPickerSheet({
   controller,
+  title,
   categoryId,
   onChange,
 }: CategoryPickerSheetProps) {
   const { t } = useTranslation();
   const { categories, query } = useCategories();
   const [isCreating, setIsCreating] = useState(false);
-  const title = t('categories.field.label');
 
   function selectCategory(selectedId: string | null) {
     controller.close();
@@ -39,8 +41,11 @@ export function CategoryPickerSheet({
 
   return (
     <>
-      <Sheet controller={controller} title={title}>
-        <CardGroup role="radiogroup" aria-label={title}>
+      <Sheet
+        controller={controller}
+        title={t('categories.pickerTitle', { title })}
+      >
+        <CardGroup role="radiogroup" aria-label={t('categories.field.label')}>
           {[...categories, undefined].map(category => {
             const optionId = category?.id ?? null;
             return (

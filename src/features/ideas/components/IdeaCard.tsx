@@ -17,6 +17,7 @@ import {
   useHasLargeText,
 } from '../../../shared/ui';
 import { SketchView } from '../../sketch';
+import { useOpenCategorySheet } from './CategorySheetProvider';
 import { KIND_APPEARANCES } from './kindAppearances';
 import { StatusBadge } from './StatusBadge';
 
@@ -32,6 +33,7 @@ export const IdeaCard = memo(function IdeaCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
+  const openCategorySheet = useOpenCategorySheet();
   const hasLargeText = useHasLargeText();
   const { icon, nameKey } = KIND_APPEARANCES[idea.kind];
   const dateText = useDateFormatter().formatTimestamp(idea.createdAt);
@@ -50,6 +52,9 @@ export const IdeaCard = memo(function IdeaCard({
       accessibilityHint={idea.excerpt}
       onPress={() => {
         navigation.navigate('IdeaDetail', { ideaId: idea.id });
+      }}
+      onLongPress={() => {
+        openCategorySheet(idea);
       }}
       style={[styles.card, !hasLargeText && styles.row]}
     >

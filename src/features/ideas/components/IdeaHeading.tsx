@@ -1,18 +1,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useWrite } from '../../../shared/query';
 import { Badge, RecordTitle, Touchable, useSheet } from '../../../shared/ui';
-import { CategoryPickerSheet } from '../../categories';
-import { changeIdeaCategory } from '../application/changeIdeaCategory';
 import type { IdeaDetail } from '../hooks/useIdeaDetail';
+import { IdeaCategorySheet } from './IdeaCategorySheet';
 import { StatusBadge } from './StatusBadge';
 
 /** The title, the status, and the category chip that changes the category in place. */
 export function IdeaHeading({ idea, category }: IdeaDetail) {
   const { t } = useTranslation();
   const categorySheet = useSheet();
-  const categoryChange = useWrite(changeIdeaCategory);
   const categoryName = category?.name ?? t('categories.uncategorised');
 
   return (
@@ -34,13 +31,7 @@ export function IdeaHeading({ idea, category }: IdeaDetail) {
           <StatusBadge status={idea.status} />
         </View>
       </View>
-      <CategoryPickerSheet
-        controller={categorySheet}
-        categoryId={idea.categoryId}
-        onChange={categoryId => {
-          categoryChange.mutate({ ideaId: idea.id, categoryId });
-        }}
-      />
+      <IdeaCategorySheet controller={categorySheet} idea={idea} />
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { IdeaKind } from '../../../shared/domain/entities';
 import { QueryFallback, Screen, TabHeader } from '../../../shared/ui';
+import { CategoryHint } from '../components/CategoryHint';
+import { CategorySheetProvider } from '../components/CategorySheetProvider';
 import { IdeaFilterBar } from '../components/IdeaFilterBar';
 import { IdeaList } from '../components/IdeaList';
 import { NewIdeaButton } from '../components/NewIdeaButton';
@@ -41,12 +43,15 @@ export function IdeasScreen() {
       );
     }
     return (
-      <IdeaList
-        ideas={results.ideas}
-        categories={categories}
-        filter={filter}
-        onEndReached={list.loadNextPage}
-      />
+      <>
+        {filter.categoryId === null && <CategoryHint />}
+        <IdeaList
+          ideas={results.ideas}
+          categories={categories}
+          filter={filter}
+          onEndReached={list.loadNextPage}
+        />
+      </>
     );
   }
 
@@ -65,7 +70,7 @@ export function IdeasScreen() {
           onChange={setFilter}
         />
       )}
-      {renderContent()}
+      <CategorySheetProvider>{renderContent()}</CategorySheetProvider>
       {hasIdeas && <NewIdeaButton onCreate={createIdea} />}
     </Screen>
   );

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   buildCategory,
   buildConvertedIdea,
   buildIdea,
   createFakeServices,
+  flushUpdates,
   pressButton,
   pressByRole,
   renderApp,
@@ -155,5 +156,41 @@ describe('a new idea', () => {
     await saveAndReturnToList();
 
     expect(getListedTitles()).toContain('Welcome pack');
+  });
+});
+
+describe('a long press on a card', () => {
+  async function longPressCard(name: RegExp) {
+    fireEvent(screen.getByRole('button', { name }), 'longPress');
+    await flushUpdates();
+  }
+
+  it('changes the category without leaving the list', async () => {
+    await renderCategorisedIdeas();
+    await longPressCard(/^Night train,/);
+
+    const options = within(screen.getByLabelText('Category'));
+    fireEvent.press(options.getByRole('radio', { name: 'Work' }));
+    await flushUpdates();
+
+    expect(
+      screen.getByRole('button', { name: /^Night train, Note, Work,/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('names the idea in the sheet', async () => {
+    await renderCategorisedIdeas();
+
+    await longPressCard(/^Night train,/);
+
+    expect(screen.getByText('Category for “Night train”')).toBeOnTheScreen();
+  });
+
+  it('is explained under the Uncategorised filter', async () => {
+    await renderCategorisedIdeas();
+
+    await pressByRole('radio', 'Uncategorised');
+
+    expect(screen.getByText(/^Touch and hold an idea/)).toBeOnTheScreen();
   });
 });

@@ -5,6 +5,7 @@ export const categories = {
   ideaCount_one: '{{count, number}} Idee',
   ideaCount_other: '{{count, number}} Ideen',
   readError: 'Deine Kategorien konnten nicht geladen werden.',
+  pickerTitle: 'Kategorie für „{{title}}“',
   field: {
     label: 'Kategorie',
     new: 'Neu',

@@ -24,6 +24,7 @@ export const ideas = {
     showAll: 'Alle Ideen anzeigen',
     manage: 'Verwalten',
     manageLabel: 'Kategorien verwalten',
+    categoryHint: 'Halte eine Idee gedrückt, um ihre Kategorie zu wählen.',
   },
   empty: {
     title: 'Noch keine Ideen',

@@ -5,6 +5,7 @@ export const categories = {
   ideaCount_one: '{{count, number}} idea',
   ideaCount_other: '{{count, number}} ideas',
   readError: 'Could not load your categories.',
+  pickerTitle: 'Category for “{{title}}”',
   field: {
     label: 'Category',
     new: 'New',

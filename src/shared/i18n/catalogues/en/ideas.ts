@@ -24,6 +24,7 @@ export const ideas = {
     showAll: 'Show all ideas',
     manage: 'Manage',
     manageLabel: 'Manage categories',
+    categoryHint: 'Touch and hold an idea to give it a category.',
   },
   empty: {
     title: 'No ideas yet',

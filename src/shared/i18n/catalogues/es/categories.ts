@@ -6,6 +6,7 @@ export const categories = {
   ideaCount_many: '{{count, number}} de ideas',
   ideaCount_other: '{{count, number}} ideas',
   readError: 'No se pudieron cargar tus categorías.',
+  pickerTitle: 'Categoría de «{{title}}»',
   field: {
     label: 'Categoría',
     new: 'Nueva',

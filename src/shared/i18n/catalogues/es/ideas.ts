@@ -24,6 +24,7 @@ export const ideas = {
     showAll: 'Ver todas las ideas',
     manage: 'Gestionar',
     manageLabel: 'Gestionar categorías',
+    categoryHint: 'Mantén pulsada una idea para darle una categoría.',
   },
   empty: {
     title: 'Aún no hay ideas',

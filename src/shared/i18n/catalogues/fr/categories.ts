@@ -6,6 +6,7 @@ export const categories = {
   ideaCount_many: '{{count, number}} d’idées',
   ideaCount_other: '{{count, number}} idées',
   readError: 'Impossible de charger vos catégories.',
+  pickerTitle: 'Catégorie de « {{title}} »',
   field: {
     label: 'Catégorie',
     new: 'Nouvelle',

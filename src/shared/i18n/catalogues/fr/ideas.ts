@@ -24,6 +24,7 @@ export const ideas = {
     showAll: 'Voir toutes les idées',
     manage: 'Gérer',
     manageLabel: 'Gérer les catégories',
+    categoryHint: 'Appuyez longuement sur une idée pour la classer.',
   },
   empty: {
     title: 'Pas encore d’idées',
