@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Category } from '../../../shared/domain/entities';
@@ -17,7 +17,7 @@ interface CategoryFilterProps {
   onChange: (categoryId: IdeaFilter['categoryId']) => void;
 }
 
-export function CategoryFilter({
+export const CategoryFilter = memo(function CategoryFilter({
   categories,
   categoryId,
   onChange,
@@ -63,7 +63,7 @@ export function CategoryFilter({
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { gap: 8, paddingVertical: 8 },

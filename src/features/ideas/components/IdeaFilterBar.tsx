@@ -1,4 +1,5 @@
 import Tags from 'lucide-react-native/icons/tags';
+import { memo, useCallback, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Category } from '../../../shared/domain/entities';
@@ -13,7 +14,7 @@ import {
 import { CategoryFilter } from './CategoryFilter';
 import { SearchField } from './SearchField';
 
-function ManageButton() {
+const ManageButton = memo(function ManageButton() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const label = t('ideas.filter.manageLabel');
@@ -40,12 +41,12 @@ function ManageButton() {
       style={styles.manageButton}
     />
   );
-}
+});
 
 interface IdeaFilterBarProps {
   categories: readonly Category[];
   filter: IdeaFilter;
-  onChange: (filter: IdeaFilter) => void;
+  onChange: Dispatch<SetStateAction<IdeaFilter>>;
 }
 
 export function IdeaFilterBar({
@@ -54,6 +55,13 @@ export function IdeaFilterBar({
   onChange,
 }: IdeaFilterBarProps) {
   const paddingHorizontal = useContentMargin();
+  // Stable, so that a keystroke in the search field does not render the chips.
+  const changeCategory = useCallback(
+    (categoryId: IdeaFilter['categoryId']) => {
+      onChange(previousFilter => ({ ...previousFilter, categoryId }));
+    },
+    [onChange],
+  );
   return (
     <View>
       <View style={[styles.searchRow, { paddingHorizontal }]}>
@@ -68,9 +76,7 @@ export function IdeaFilterBar({
       <CategoryFilter
         categories={categories}
         categoryId={filter.categoryId}
-        onChange={categoryId => {
-          onChange({ ...filter, categoryId });
-        }}
+        onChange={changeCategory}
       />
     </View>
   );

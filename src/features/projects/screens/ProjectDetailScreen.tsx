@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Plan } from '../../../shared/domain/entities';
 import {
@@ -22,7 +22,8 @@ import { useSharePlan } from '../hooks/useSharePlan';
 // Past this scroll offset the large title has left the screen, and the bar shows it.
 const BAR_TITLE_OFFSET = 40;
 
-function ProjectDetail({ plan }: { plan: Plan }) {
+// Memoised, because the screen renders whenever it gains or loses focus.
+const ProjectDetail = memo(function ProjectDetail({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { shareProject } = useSharePlan(plan);
@@ -54,7 +55,7 @@ function ProjectDetail({ plan }: { plan: Plan }) {
       />
     </Screen>
   );
-}
+});
 
 export function ProjectDetailScreen({
   route,
