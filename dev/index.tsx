@@ -31,7 +31,12 @@ async function startPreview() {
   adaptBrowser();
   const services = await createPreviewServices();
   performance.mark('app-mount');
-  createRoot(getElement('#root')).render(<App services={services} />);
+  const root = createRoot(getElement('#root'));
+  root.render(<App services={services} />);
+  // The benchmark sends this event to drop all screens and the query cache.
+  addEventListener('remount-app', ({ timeStamp }) => {
+    root.render(<App key={timeStamp} services={services} />);
+  });
 }
 
 startPreview().catch((error: unknown) => {

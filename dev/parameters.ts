@@ -5,7 +5,7 @@ function matchOneOf(...allowedValues: string[]) {
 }
 
 const VALIDATORS = {
-  seed: matchOneOf('demo', 'limits', 'small', 'large'),
+  seed: matchOneOf('demo', 'limits', 'small', 'medium', 'large'),
   today: isCalendarDate,
   locale: (value: string) => /^[a-z]{2,3}(-[A-Z]{2})?$/.test(value),
   reads: matchOneOf('slow', 'fail', 'empty'),

@@ -7,6 +7,12 @@ import { buildRecords } from './recordBuilder';
 
 const SEED_SIZES = {
   small: { ideaCount: 100, projectCount: 3, taskCount: 30, dayCount: 60 },
+  medium: {
+    ideaCount: 5000,
+    projectCount: 100,
+    taskCount: 1500,
+    dayCount: 548,
+  },
   large: {
     ideaCount: 10_000,
     projectCount: 200,
@@ -16,7 +22,7 @@ const SEED_SIZES = {
 };
 
 function buildOutline(seedName: string, random: Random) {
-  if (seedName === 'small' || seedName === 'large') {
+  if (seedName === 'small' || seedName === 'medium' || seedName === 'large') {
     return generateOutline(SEED_SIZES[seedName], random);
   }
   return seedName === 'limits'
@@ -24,7 +30,7 @@ function buildOutline(seedName: string, random: Random) {
     : { ideas: DEMO_IDEAS, projects: DEMO_PROJECTS };
 }
 
-/** `seedName` is demo, limits, small or large. Equal arguments give equal records. */
+/** `seedName` is demo, limits, small, medium or large. Equal arguments give equal records. */
 export function buildSeedRecords(seedName: string, now: Date) {
   const random = createRandom(1);
   return buildRecords(buildOutline(seedName, random), now, random);

@@ -56,6 +56,7 @@ export function IdeaList({
   return (
     <FlashList
       ref={listRef}
+      testID="idea-list"
       data={ideas}
       renderItem={renderIdea}
       keyExtractor={getIdeaId}
