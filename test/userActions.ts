@@ -8,7 +8,7 @@ type Name = string | RegExp;
 type Role = Parameters<typeof screen.getByRole>[0];
 
 const FLUSH_STEP_COUNT = 10;
-const FLUSH_STEP_MILLISECONDS = 40;
+const FLUSH_STEP_MS = 40;
 
 export async function advanceTime(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -20,7 +20,7 @@ export async function advanceTime(milliseconds: number) {
  */
 export async function flushUpdates() {
   for (let step = 0; step < FLUSH_STEP_COUNT; step += 1) {
-    await advanceTime(FLUSH_STEP_MILLISECONDS);
+    await advanceTime(FLUSH_STEP_MS);
   }
 }
 

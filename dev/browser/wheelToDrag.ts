@@ -1,5 +1,5 @@
 const VIEWPORT_SELECTOR = '[data-testid="gantt-viewport"]';
-const IDLE_TIMEOUT_MILLISECONDS = 120;
+const IDLE_TIMEOUT_MS = 120;
 // Gesture Handler activates a pan, and drops the taps, within this distance.
 const ACTIVATION_DISTANCE = 20;
 
@@ -50,7 +50,7 @@ export function convertWheelToDrag() {
     drag.clientY -= event.deltaY;
     dispatchPointerEvent('pointermove', drag);
     clearTimeout(idleTimer);
-    idleTimer = window.setTimeout(endDrag, IDLE_TIMEOUT_MILLISECONDS);
+    idleTimer = window.setTimeout(endDrag, IDLE_TIMEOUT_MS);
   }
 
   function handleRealPointer(event: PointerEvent) {

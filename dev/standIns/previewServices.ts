@@ -15,7 +15,7 @@ import { shareSheet } from './shareSheet';
 import { isReadStatement, isWriteStatement } from './sqlJsDriver';
 import { openStoredDatabase, type Seed } from './storedDatabase';
 
-const SLOW_READ_MILLISECONDS = 1500;
+const SLOW_READ_MS = 1500;
 
 /** `today` fixes the date. The time of day runs on, so later writes sort later. */
 function getNow() {
@@ -38,7 +38,7 @@ async function injectFault(sql: string) {
   const getReadMode = () => isReadStatement(sql) && getParameter('reads');
   const writeMode = isWriteStatement(sql) && getParameter('writes');
   if (getReadMode() === 'slow') {
-    await new Promise(resolve => setTimeout(resolve, SLOW_READ_MILLISECONDS));
+    await new Promise(resolve => setTimeout(resolve, SLOW_READ_MS));
   }
   if (getReadMode() === 'fail' || writeMode === 'fail') {
     throw new Error(`Injected failure: sql=${sql}`);

@@ -12,7 +12,7 @@ async function convertGardenIdea() {
   await pressButton('Convert');
 }
 
-describe('check 4: convert an idea', () => {
+describe('convert an idea', () => {
   it('opens a project with the same title and a link card', async () => {
     await convertGardenIdea();
 

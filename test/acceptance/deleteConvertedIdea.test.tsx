@@ -11,7 +11,7 @@ async function deleteIdeaAndOpenProject() {
   await pressButton(/^Garden planner/);
 }
 
-describe('check 5: delete a converted idea', () => {
+describe('delete a converted idea', () => {
   it('keeps the project, whose origin card shows the snapshot', async () => {
     await deleteIdeaAndOpenProject();
 

@@ -22,7 +22,7 @@ async function enterAddress(text: string) {
   await submitText('Add email address');
 }
 
-describe('check 7: email validation', () => {
+describe('email validation', () => {
   it('rejects "ana@" and blocks Save', async () => {
     const { repository } = await openTaskForm();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressByRole, renderApp } from '..';
 
-describe('check 1: first launch', () => {
+describe('first launch', () => {
   it('opens on the empty Ideas tab, with no sign-in prompt', async () => {
     await renderApp();
 

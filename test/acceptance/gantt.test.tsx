@@ -9,7 +9,7 @@ import {
   renderGantt,
 } from '../../src/features/gantt/tests/ganttDriver';
 
-describe('check 9: Gantt view', () => {
+describe('Gantt view', () => {
   const projectId = project.id;
   const milestone = buildMilestone({
     projectId,

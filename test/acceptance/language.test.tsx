@@ -6,7 +6,7 @@ async function chooseGerman() {
   await pressByRole('radio', 'Deutsch');
 }
 
-describe('check 11: change language', () => {
+describe('change language', () => {
   it('switches the labels to German without a restart', async () => {
     await renderApp();
 

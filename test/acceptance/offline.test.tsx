@@ -6,7 +6,7 @@ import { pressButton, renderApp, typeText } from '..';
 beforeEach(() => onlineManager.setOnline(false));
 afterEach(() => onlineManager.setOnline(true));
 
-describe('check 12: works offline', () => {
+describe('works offline', () => {
   it('creates, edits and deletes an idea', async () => {
     await renderApp();
 

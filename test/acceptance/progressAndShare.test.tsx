@@ -38,7 +38,7 @@ async function tickOneOfFourTasks() {
   return app;
 }
 
-describe('check 8: progress', () => {
+describe('progress', () => {
   it('shows 25% in the project', async () => {
     await tickOneOfFourTasks();
 
@@ -54,7 +54,7 @@ describe('check 8: progress', () => {
   });
 });
 
-describe('check 10: share a project', () => {
+describe('share a project', () => {
   it('opens the share sheet with the milestones, tasks and addresses', async () => {
     const { services } = await tickOneOfFourTasks();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressByRole, renderApp, submitText, typeText } from '..';
 
-describe('check 2: save a note', () => {
+describe('save a note', () => {
   it('lists the note under the category that was created in its editor', async () => {
     await renderApp();
 

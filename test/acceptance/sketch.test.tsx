@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '..';
 import { dragPointer } from '../sketchActions';
 
-describe('acceptance check 3: a sketch needs a stroke', () => {
+describe('a sketch needs a stroke', () => {
   it('blocks Save on an empty canvas and says why', async () => {
     const { repository } = await renderApp();
     await pressButton('New sketch');

@@ -12,7 +12,7 @@ async function saveWithDueDateBeforeStart() {
   return app;
 }
 
-describe('check 6: standalone project', () => {
+describe('standalone project', () => {
   it('blocks a due date before the start date', async () => {
     const { repository } = await saveWithDueDateBeforeStart();
 

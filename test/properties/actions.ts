@@ -25,6 +25,7 @@ import { calculateShift } from '../../src/features/projects/domain/shift';
 import { createId } from '../../src/shared/domain/createId';
 import { toEmailInput } from '../../src/shared/domain/emailAddresses';
 import { invertPlanChange } from '../../src/shared/domain/planChange';
+import { normalizeCategoryName } from '../../src/shared/domain/text';
 import { writePlanChange } from '../../src/shared/query/writePlanChange';
 
 function selectRow(rows, index) {
@@ -43,24 +44,27 @@ function selectMilestoneId({ milestones }, projectId, index) {
 }
 
 /** The values of the project, milestone and task forms together. */
-function buildFormValues({ title, text, dates, addresses, flag }) {
+function buildFormValues({ title, text, dates, addresses, isOptionSelected }) {
   return {
     title,
     ...dates,
     emails: toEmailInput(addresses),
     description: text,
     notes: text,
-    status: flag ? 'done' : 'active',
-    done: flag,
+    status: isOptionSelected ? 'done' : 'active',
+    done: isOptionSelected,
   };
 }
 
-async function writeCategory({ context, input }, id) {
+async function writeCategory({ context, input, records }, id) {
   // The form rejects a duplicate name before the use case runs.
-  const namesake = await context.transaction.categories.findByName(
-    input.categoryName,
+  const isDuplicateName = records.categories.some(
+    category =>
+      category.id !== id &&
+      normalizeCategoryName(category.name) ===
+        normalizeCategoryName(input.categoryName),
   );
-  if (namesake === null || namesake.id === id) {
+  if (!isDuplicateName) {
     await saveCategory(context, {
       id,
       name: input.categoryName,
@@ -112,7 +116,7 @@ function buildMove({ id, projectId }, { secondIndex }) {
 
 async function shiftPlan({ context, input, records }, { id: projectId }) {
   const shift = {
-    milestoneId: input.flag
+    milestoneId: input.isOptionSelected
       ? null
       : selectMilestoneId(records, projectId, input.secondIndex),
     dayCount: input.dayCount,
@@ -125,7 +129,7 @@ async function shiftPlan({ context, input, records }, { id: projectId }) {
 }
 
 /** Builds an action on one existing record. It does nothing in an empty collection. */
-function withRecord(collectionName, runAction) {
+function buildActionOnRecord(collectionName, runAction) {
   return step => {
     const record = selectRow(step.records[collectionName], step.input.index);
     return record && runAction(step, record);
@@ -138,18 +142,18 @@ function withRecord(collectionName, runAction) {
  */
 export const ACTIONS = {
   createCategory: step => writeCategory(step, createId()),
-  editCategory: withRecord('categories', (step, { id }) =>
+  editCategory: buildActionOnRecord('categories', (step, { id }) =>
     writeCategory(step, id),
   ),
-  deleteCategory: withRecord('categories', ({ context }, { id }) =>
+  deleteCategory: buildActionOnRecord('categories', ({ context }, { id }) =>
     deleteCategory(context, id),
   ),
 
   createIdea: step => writeIdea(step, createId(), step.input.sketch),
-  editIdea: withRecord('ideas', (step, { id, sketch }) =>
+  editIdea: buildActionOnRecord('ideas', (step, { id, sketch }) =>
     writeIdea(step, id, sketch),
   ),
-  changeIdeaCategory: withRecord(
+  changeIdeaCategory: buildActionOnRecord(
     'ideas',
     ({ context, input, records }, { id }) =>
       changeIdeaCategory(context, {
@@ -157,61 +161,74 @@ export const ACTIONS = {
         categoryId: selectOptionalId(records.categories, input.secondIndex),
       }),
   ),
-  convertIdea: withRecord('ideas', (step, { id }) =>
+  convertIdea: buildActionOnRecord('ideas', (step, { id }) =>
     writeProject(step, createId(), id),
   ),
-  deleteIdea: withRecord('ideas', ({ context }, { id }) =>
+  deleteIdea: buildActionOnRecord('ideas', ({ context }, { id }) =>
     deleteIdea(context, id),
   ),
 
   createProject: step => writeProject(step, createId()),
-  editProject: withRecord('projects', (step, { id }) => writeProject(step, id)),
-  shiftPlan: withRecord('projects', shiftPlan),
-  deleteProject: withRecord('projects', ({ context }, { id }) =>
+  editProject: buildActionOnRecord('projects', (step, { id }) =>
+    writeProject(step, id),
+  ),
+  shiftPlan: buildActionOnRecord('projects', shiftPlan),
+  deleteProject: buildActionOnRecord('projects', ({ context }, { id }) =>
     deleteProject(context, id),
   ),
 
-  createMilestone: withRecord('projects', (step, { id }) =>
+  createMilestone: buildActionOnRecord('projects', (step, { id }) =>
     writeMilestone(step, id, createId()),
   ),
-  editMilestone: withRecord('milestones', (step, { id, projectId }) =>
+  editMilestone: buildActionOnRecord('milestones', (step, { id, projectId }) =>
     writeMilestone(step, projectId, id),
   ),
-  moveMilestone: withRecord('milestones', ({ context, input }, record) =>
-    moveMilestone(context, buildMove(record, input)),
+  moveMilestone: buildActionOnRecord(
+    'milestones',
+    ({ context, input }, record) =>
+      moveMilestone(context, buildMove(record, input)),
   ),
-  rescheduleMilestone: withRecord(
+  rescheduleMilestone: buildActionOnRecord(
     'milestones',
     ({ context, input: { dates } }, record) =>
       rescheduleItem(context, { item: { kind: 'milestone', record }, dates }),
   ),
-  deleteMilestone: withRecord('milestones', ({ context, input }, { id }) =>
-    deleteMilestone(context, { milestoneId: id, shouldKeepTasks: input.flag }),
+  deleteMilestone: buildActionOnRecord(
+    'milestones',
+    ({ context, input }, { id }) =>
+      deleteMilestone(context, {
+        milestoneId: id,
+        shouldKeepTasks: input.isOptionSelected,
+      }),
   ),
 
-  createTask: withRecord('projects', (step, { id }) =>
+  createTask: buildActionOnRecord('projects', (step, { id }) =>
     writeTask(step, id, createId()),
   ),
-  addTasks: withRecord('projects', ({ context, input, records }, { id }) =>
-    addTasks(context, {
-      projectId: id,
-      milestoneId: selectMilestoneId(records, id, input.secondIndex),
-      titles: [input.title, 'Second task'],
-    }),
+  addTasks: buildActionOnRecord(
+    'projects',
+    ({ context, input, records }, { id }) =>
+      addTasks(context, {
+        projectId: id,
+        milestoneId: selectMilestoneId(records, id, input.secondIndex),
+        titles: [input.title, 'Second task'],
+      }),
   ),
-  editTask: withRecord('tasks', (step, { id, projectId }) =>
+  editTask: buildActionOnRecord('tasks', (step, { id, projectId }) =>
     writeTask(step, projectId, id),
   ),
-  setTaskDone: withRecord('tasks', ({ context, input }, { id }) =>
-    setTaskDone(context, { id, done: input.flag }),
+  setTaskDone: buildActionOnRecord('tasks', ({ context, input }, { id }) =>
+    setTaskDone(context, { id, done: input.isOptionSelected }),
   ),
-  moveTask: withRecord('tasks', ({ context, input }, record) =>
+  moveTask: buildActionOnRecord('tasks', ({ context, input }, record) =>
     moveTask(context, buildMove(record, input)),
   ),
-  rescheduleTask: withRecord('tasks', ({ context, input: { dates } }, record) =>
-    rescheduleItem(context, { item: { kind: 'task', record }, dates }),
+  rescheduleTask: buildActionOnRecord(
+    'tasks',
+    ({ context, input: { dates } }, record) =>
+      rescheduleItem(context, { item: { kind: 'task', record }, dates }),
   ),
-  deleteTask: withRecord('tasks', ({ context }, { id }) =>
+  deleteTask: buildActionOnRecord('tasks', ({ context }, { id }) =>
     deleteTask(context, id),
   ),
 

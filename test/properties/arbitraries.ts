@@ -25,7 +25,7 @@ export const actionInputArbitrary = fc.record({
   // Each index selects an existing record, modulo their count.
   index: fc.nat(20),
   secondIndex: fc.nat(20),
-  flag: fc.boolean(),
+  isOptionSelected: fc.boolean(),
   title: anyText.map(text => normalizeTitle(text) || 'Title'),
   text: anyText.map(normalizeMultilineText),
   // Few names, so that two databases often have the same one.

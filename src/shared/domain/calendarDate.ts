@@ -77,6 +77,10 @@ export function isCalendarDate(value: unknown): value is CalendarDate {
   );
 }
 
+export function hasDate({ startDate, dueDate }: DateRange): boolean {
+  return startDate !== null || dueDate !== null;
+}
+
 export function isDateRangeOrdered({ startDate, dueDate }: DateRange): boolean {
   return startDate === null || dueDate === null || startDate <= dueDate;
 }

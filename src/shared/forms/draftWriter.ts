@@ -11,7 +11,7 @@ export interface DraftContent {
 
 export type DraftWriter = ReturnType<typeof createDraftWriter>;
 
-/** Keeps the stored draft of one form in step with its values. */
+/** Synchronises the stored draft of one form with its values. */
 export function createDraftWriter(
   target: DraftTarget,
   runUseCase: UseCaseRunner,

@@ -25,7 +25,7 @@ export function useEmailField() {
     repository => repository.emailAddresses.listUsed(),
   );
 
-  function update(value: EmailInput, problem: EmailProblem | null = null) {
+  function updateValue(value: EmailInput, problem: EmailProblem | null = null) {
     field.onChange(value);
     setCommitProblem(problem);
   }
@@ -35,7 +35,7 @@ export function useEmailField() {
       addresses,
       pendingText: text,
     });
-    update(value, problem);
+    updateValue(value, problem);
   }
 
   function changeText(text: string) {
@@ -48,7 +48,7 @@ export function useEmailField() {
     ) {
       commitText(text);
     } else {
-      update(input);
+      updateValue(input);
     }
   }
 
@@ -70,7 +70,7 @@ export function useEmailField() {
     changeText,
     commitText,
     removeAddress: (address: string) => {
-      update({
+      updateValue({
         addresses: addresses.filter(other => other !== address),
         pendingText,
       });

@@ -30,7 +30,7 @@ export type RootStackParamList = {
   ProjectForm: FormParams & { ideaId?: string };
   OriginSnapshot: { projectId: string };
   MilestoneForm: FormParams & { projectId: string };
-  TaskForm: FormParams & { projectId: string; milestoneId?: string };
+  TaskForm: FormParams & { projectId: string };
   ReorderPlan: { projectId: string };
   Gantt: { projectId: string };
   Backup: undefined;

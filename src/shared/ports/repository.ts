@@ -26,8 +26,6 @@ export interface RecordWriter<Entity> {
 }
 
 export interface CategoryReader extends RecordReader<Category> {
-  /** Compares names with `normalizeCategoryName`. */
-  findByName(name: string): Promise<Category | null>;
   /** A category without ideas has no entry. */
   countIdeasByCategoryId(): Promise<Record<string, number>>;
 }

@@ -18,7 +18,6 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   value?: string;
   /** Replaces the chevron. Null shows nothing. */
   trailing?: ReactNode;
-  isDestructive?: boolean;
 }
 
 /** A tappable row for a `CardGroup`, in settings and in action sheets. */
@@ -29,7 +28,6 @@ export function ListRow({
   leading,
   value,
   trailing = <Icon icon={ChevronRight} size={18} color="textMuted" />,
-  isDestructive = false,
   ...touchableProps
 }: ListRowProps) {
   const hasSubtitle = subtitle !== undefined;
@@ -39,19 +37,10 @@ export function ListRow({
     <Touchable {...touchableProps} style={[styles.row, touchableProps.style]}>
       {leading}
       {icon && !hasLargeText && (
-        <IconTile
-          icon={icon}
-          size={hasSubtitle ? 44 : 32}
-          tone={isDestructive ? 'danger' : 'accent'}
-        />
+        <IconTile icon={icon} size={hasSubtitle ? 44 : 32} />
       )}
       <View style={styles.text}>
-        <AppText
-          weight={hasSubtitle ? 'semibold' : 'regular'}
-          color={isDestructive ? 'danger' : 'text'}
-        >
-          {title}
-        </AppText>
+        <AppText weight={hasSubtitle ? 'semibold' : 'regular'}>{title}</AppText>
         {hasSubtitle && (
           <AppText variant="secondary" color="textMuted">
             {subtitle}

@@ -55,7 +55,7 @@ interface QueryFallbackProps {
   query: { isPending: boolean; isError: boolean; refetch: () => unknown };
 }
 
-/** Stands in for content whose query is loading, has failed or found no record. */
+/** Replaces content whose query is loading, has failed or found no record. */
 export function QueryFallback({ query }: QueryFallbackProps) {
   const { t } = useTranslation();
   if (query.isError) {

@@ -40,7 +40,6 @@ export {
   CATEGORY_COLORS,
   STROKE_COLORS,
   type ColorName,
-  type Colors,
   type Tone,
 } from './theme/colors';
 export {

@@ -24,7 +24,7 @@ export function useSheet({ isInitiallyVisible = false } = {}): SheetController {
         setIsVisible(true);
       },
       close: (onHidden?: () => void) => {
-        // The first choice stands if a second tap lands on the closing sheet.
+        // A second tap on the closing sheet does not replace the first `onHidden`.
         onHiddenRef.current ??= onHidden;
         setIsVisible(false);
       },

@@ -11,7 +11,7 @@ export async function createBackupFile(
   now: Date,
   onProgress: ProgressListener,
 ): Promise<SharedFile> {
-  // The transaction keeps a write from landing between two of the reads.
+  // The transaction prevents a write between two of the reads.
   const records = await repository.runInTransaction(readAllRecords);
   return {
     fileName: `${BACKUP_FORMAT}-${toCalendarDate(now)}.json`,

@@ -104,7 +104,7 @@ function mergeTasks(local: Task[], backup: Task[], milestones: Milestone[]) {
 /**
  * Returns all records as they are after a restore. An unchanged record is the
  * same object as in `local`. No `updatedAt` is set to the time of the restore,
- * which would outrank the edits in a later backup.
+ * which would take precedence over the edits in a later backup.
  */
 export function mergeRecords(local: Records, backup: Records): Records {
   const localCategoryIds = matchCategories(local.categories, backup.categories);

@@ -104,15 +104,19 @@ describe('restoreBackup', () => {
     const records = {
       ideas: [buildIdea({ id: fixtureIdea.id, updatedAt: LATER })],
     };
-    const reference = await createRepositoryWith(records);
-    await restoreText(reference, FIXTURE_TEXT);
-    const statementCount = reference.statementLog.indexOf('COMMIT');
+    const referenceRepository = await createRepositoryWith(records);
+    await restoreText(referenceRepository, FIXTURE_TEXT);
+    const statementCount = referenceRepository.statementLog.indexOf('COMMIT');
     const repository = await createRepositoryWith(records);
     const tablesBefore = await repository.dumpTables();
 
     expect(statementCount).toBeGreaterThan(10);
-    for (let number = 1; number <= statementCount; number += 1) {
-      repository.failStatement(number);
+    for (
+      let statementNumber = 1;
+      statementNumber <= statementCount;
+      statementNumber += 1
+    ) {
+      repository.failStatement(statementNumber);
       await expect(restoreText(repository, FIXTURE_TEXT)).rejects.toThrow(
         'Injected failure',
       );

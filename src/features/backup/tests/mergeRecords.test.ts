@@ -149,7 +149,7 @@ describe('plans', () => {
     ]);
   });
 
-  it('takes over a later reordering', () => {
+  it('applies a later reordering', () => {
     const { tasks } = mergeSides(
       { tasks: [taskA, taskB] },
       {

@@ -138,7 +138,7 @@ describe('the arrival of a file', () => {
     expectHeading('Restore this backup?');
   });
 
-  it('holds back the draft question until Restore closes', async () => {
+  it('defers the draft prompt until Restore closes', async () => {
     const services = await createFakeServices();
     await services.repository.runInTransaction(({ drafts }) =>
       drafts.save({

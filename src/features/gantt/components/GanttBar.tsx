@@ -45,7 +45,7 @@ const MARKER_SIZE = 20;
 const MIN_BAR_WIDTH = 6;
 const CORNER_RADIUS = 6;
 
-/** The room for one character of the progress count, at the largest font size. */
+/** The width of one character of the progress count, at the largest font size. */
 const COUNT_CHARACTER_WIDTH = 10;
 const COUNT_PADDING = 8;
 

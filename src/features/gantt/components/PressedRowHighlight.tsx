@@ -8,7 +8,7 @@ import Animated, {
 import { createThemedStyles } from '../../../shared/ui';
 
 /** A swipe has begun by then, so scrolling does not flash the row under the finger. */
-const DELAY_MILLISECONDS = 60;
+const DELAY_MS = 60;
 const PRESSED_OPACITY = 0.1;
 
 interface PressedRowHighlightProps {
@@ -28,8 +28,8 @@ export function PressedRowHighlight({
         rowIndex === null
           ? 0
           : withDelay(
-              DELAY_MILLISECONDS,
-              withTiming(PRESSED_OPACITY, { duration: DELAY_MILLISECONDS }),
+              DELAY_MS,
+              withTiming(PRESSED_OPACITY, { duration: DELAY_MS }),
               ReduceMotion.Never,
             ),
       transform: [{ translateY: (rowIndex ?? 0) * rowHeight }],

@@ -12,7 +12,7 @@ interface ContentHeights {
 export interface HeightSplit {
   chartHeight: number;
   isListVisible: boolean;
-  /** False when the list has enough room without shrinking the chart. */
+  /** False when the list fits without shrinking the chart. */
   isExpandable: boolean;
 }
 

@@ -1,6 +1,7 @@
-import type {
-  CalendarDate,
-  DateRange,
+import {
+  hasDate,
+  type CalendarDate,
+  type DateRange,
 } from '../../../shared/domain/calendarDate';
 import type { Milestone, Plan, Task } from '../../../shared/domain/entities';
 import {
@@ -17,7 +18,7 @@ export type GanttItem =
   | { kind: 'milestone'; record: Milestone; progress: Progress }
   | { kind: 'task'; record: Task };
 
-/** The heading row stands above the tasks without a milestone. */
+/** The heading row precedes the tasks without a milestone. */
 export type GanttRow = GanttItem | { kind: 'heading' };
 
 export type ItemStatus = 'open' | 'overdue' | 'done';
@@ -27,10 +28,6 @@ export interface GanttModel {
   unscheduledItems: GanttItem[];
   /** From the earliest to the latest date in `rows`. Null when `rows` is empty. */
   itemSpan: DaySpan | null;
-}
-
-function hasDate({ startDate, dueDate }: DateRange): boolean {
-  return startDate !== null || dueDate !== null;
 }
 
 // Compares the date strings, so that only two of them are parsed.
@@ -92,7 +89,7 @@ export function getRowSpan(row: GanttRow): DaySpan | null {
   return row.kind === 'heading' ? null : toDaySpan(row.record);
 }
 
-export function withDates(item: GanttItem, dates: DateRange): GanttItem {
+export function replaceItemDates(item: GanttItem, dates: DateRange): GanttItem {
   return item.kind === 'task'
     ? { ...item, record: { ...item.record, ...dates } }
     : { ...item, record: { ...item.record, ...dates } };

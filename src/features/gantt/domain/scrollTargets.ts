@@ -26,7 +26,7 @@ export interface ScrollBounds {
   maxTopRow: number;
 }
 
-/** The project's dates. The span of its items stands in for a missing one. */
+/** The project's dates. A missing one is taken from `itemSpan`. */
 export function calculateProjectSpan(
   project: DateRange,
   itemSpan: DaySpan,
@@ -110,7 +110,7 @@ export function getOpeningCenterDay(
 }
 
 /** Compares the date strings, because the predicate can visit every row. */
-function matchBarsWithin({ startDay, endDay }: DaySpan) {
+function createBarOverlapPredicate({ startDay, endDay }: DaySpan) {
   const minDate = fromDayNumber(startDay);
   const maxDate = fromDayNumber(endDay);
   return (row: GanttRow): boolean => {
@@ -136,13 +136,13 @@ export function moveToRowsWithBars(
   metrics: GanttMetrics,
 ): ScrollPosition {
   const visibleDays = getVisibleDays(position.centerDay, metrics);
-  const hasVisibleBar = matchBarsWithin(visibleDays);
+  const hasVisibleBar = createBarOverlapPredicate(visibleDays);
   const bottomRow =
     position.topRow + metrics.timelineHeight / metrics.rowHeight;
   if (rows.slice(Math.ceil(position.topRow), bottomRow).some(hasVisibleBar)) {
     return position;
   }
-  const hasUpcomingBar = matchBarsWithin({
+  const hasUpcomingBar = createBarOverlapPredicate({
     ...visibleDays,
     startDay: Math.floor(position.centerDay),
   });

@@ -24,7 +24,7 @@ import {
   handleTouchDown,
 } from './touchWorklets';
 
-const LONG_PRESS_MILLISECONDS = 350;
+const LONG_PRESS_MS = 350;
 const MAX_TAP_DISTANCE = 10;
 
 interface GanttGesturesOptions extends Pick<
@@ -97,7 +97,7 @@ export function useGanttGestures(options: GanttGesturesOptions) {
 
   const longPress = useLongPressGesture({
     testID: 'gantt-long-press',
-    minDuration: LONG_PRESS_MILLISECONDS,
+    minDuration: LONG_PRESS_MS,
     onActivate: () => handleLongPress(context),
   });
 

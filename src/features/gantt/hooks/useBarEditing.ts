@@ -5,7 +5,7 @@ import type { GanttMetrics } from '../domain/metrics';
 import {
   getRowKey,
   getRowSpan,
-  withDates,
+  replaceItemDates,
   type GanttItem,
   type GanttRow,
 } from '../domain/rows';
@@ -78,7 +78,7 @@ export function useBarEditing(
       onDrag: (rowIndex, drag) => {
         const item = getItem(rows, rowIndex);
         setPreviewItem(
-          item && withDates(item, applyBarDrag(item.record, drag)),
+          item && replaceItemDates(item, applyBarDrag(item.record, drag)),
         );
       },
       onDrop: (rowIndex, drag) => {

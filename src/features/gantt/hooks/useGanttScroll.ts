@@ -18,7 +18,7 @@ import { clampPosition, type ScrollBounds } from '../domain/scrollTargets';
 
 const SCROLL_TIMING = { duration: 250, easing: Easing.out(Easing.cubic) };
 
-/** An animation over more screens than this would outrun the mounted window. */
+/** An animation over more screens than this would scroll faster than the mounted window updates. */
 const MAX_ANIMATED_SCREEN_COUNT = 3;
 
 export interface GanttScroll {

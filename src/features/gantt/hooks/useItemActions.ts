@@ -44,7 +44,7 @@ export function useItemActions(): ItemActions {
   ) {
     const start = dates.startDate ? formatShortDate(dates.startDate) : '';
     const due = dates.dueDate ? formatShortDate(dates.dueDate) : '';
-    // A marker's date stands alone, without the "From" or "Due" of `formatRange`.
+    // A marker's date is shown without the "From" or "Due" of `formatRange`.
     const range = isMarker(dates) ? null : formatRange(dates);
     return t(UNDO_MESSAGE_KEYS[mode], {
       title: item.record.title,

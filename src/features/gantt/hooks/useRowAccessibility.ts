@@ -82,7 +82,7 @@ export interface RowActions {
   perform: (row: GanttRow, actionName: string) => void;
 }
 
-/** The screen reader actions that stand in for the chart's gestures. */
+/** The screen reader actions that are equivalent to the chart's gestures. */
 export function useRowAccessibility(
   rowCount: number,
   { timelineHeight, rowHeight }: GanttMetrics,

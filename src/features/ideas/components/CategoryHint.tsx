@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, useContentMargin, useHasLargeText } from '../../../shared/ui';
 
-/** Explains the long press. With large text it would leave too little room for the list. */
+/** Explains the long press. With large text it would leave too little height for the list. */
 export function CategoryHint() {
   const { t } = useTranslation();
   const paddingHorizontal = useContentMargin();

@@ -56,7 +56,7 @@ export function IdeaActions({ idea, category }: IdeaDetail) {
         message={
           idea.status === 'converted'
             ? t('ideas.delete.convertedMessage')
-            : t('ideas.delete.message')
+            : t('common.cannotBeUndone')
         }
         actions={[
           {

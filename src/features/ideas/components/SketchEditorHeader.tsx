@@ -20,7 +20,7 @@ import type { IdeaValues } from '../domain/ideaSchema';
 
 /** From this window width the title fits between Back and the actions. */
 const SINGLE_ROW_MIN_WIDTH = 560;
-/** Below this window width a long Save label leaves no room for Clear in the bar. */
+/** Below this window width a long Save label and Clear do not both fit in the bar. */
 const FULL_BAR_MIN_WIDTH = 360;
 
 interface DetailsButtonProps {
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     paddingHorizontal: SPACING.screen,
   },
-  // Outweighs the header's empty title, which has a flex of 1.
+  // Takes the width from the header's empty title, which has a flex of 1.
   inlineTitleRow: { flex: 100, paddingRight: SPACING.gap },
   title: { flex: 1, marginRight: SPACING.gap },
 });

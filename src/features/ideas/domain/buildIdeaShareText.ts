@@ -4,10 +4,7 @@ import { joinParts } from '../../../shared/domain/joinParts';
 
 function buildNoteParagraphs({ body, responsibleEmails }: Idea, t: TFunction) {
   const addresses = responsibleEmails.join(', ');
-  return [
-    body.trim(),
-    addresses && t('ideas.share.responsible', { addresses }),
-  ];
+  return [body.trim(), addresses && t('common.responsibleList', { addresses })];
 }
 
 /** Returns plain text in the language of `t`, without the parts that are empty. */

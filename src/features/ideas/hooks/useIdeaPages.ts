@@ -16,7 +16,7 @@ import { useRepository } from '../../../shared/services';
 const PAGE_SIZE = 50;
 
 export interface IdeaResults {
-  /** The filter that produced `ideas`. It trails the requested one during a read. */
+  /** The filter that produced `ideas`. During a read, it is still the previous filter. */
   filter: IdeaFilter;
   ideas: IdeaSummary[];
 }

@@ -93,14 +93,11 @@ export function toConversionValues(idea: Idea): ProjectValues {
   };
 }
 
-export function toTaskValues(
-  task: Task | null,
-  defaultMilestoneId: string | null = null,
-): TaskValues {
+export function toTaskValues(task: Task | null): TaskValues {
   return {
     ...toScheduledValues(task),
     notes: task?.notes ?? '',
-    milestoneId: task ? task.milestoneId : defaultMilestoneId,
+    milestoneId: task?.milestoneId ?? null,
     done: task?.done ?? false,
   };
 }

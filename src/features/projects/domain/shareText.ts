@@ -32,7 +32,7 @@ export function buildProjectShareText(
       ' · ',
     ),
     project.responsibleEmails.length > 0 &&
-      t('projects.share.responsible', {
+      t('common.responsibleList', {
         addresses: joinParts(project.responsibleEmails),
       }),
   ];

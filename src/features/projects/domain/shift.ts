@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  hasDate,
   isDateRangeOrdered,
   MAX_CALENDAR_DATE,
   MIN_CALENDAR_DATE,
@@ -29,10 +30,6 @@ export interface ShiftResult {
   isProjectDueClamped: boolean;
   /** A shift of one milestone leaves it or one of its tasks outside the project's dates. */
   isOutsideProject: boolean;
-}
-
-function hasDates({ startDate, dueDate }: DateRange): boolean {
-  return startDate !== null || dueDate !== null;
 }
 
 function shiftDates<Item extends DateRange>(
@@ -85,10 +82,10 @@ export function calculateShift(
   const isWholeProject = milestoneId === null;
   const milestones = plan.milestones
     .filter(milestone => isWholeProject || milestone.id === milestoneId)
-    .filter(hasDates);
+    .filter(hasDate);
   const datedTasks = plan.tasks
     .filter(task => isWholeProject || task.milestoneId === milestoneId)
-    .filter(hasDates);
+    .filter(hasDate);
   const tasks = datedTasks.filter(task => !task.done);
   const projectShift = isWholeProject ? shiftProject(plan, dayCount) : null;
   const after = {

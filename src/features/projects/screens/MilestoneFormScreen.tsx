@@ -72,15 +72,15 @@ function MilestoneForm({ source }: { source: MilestoneFormSource }) {
 export function MilestoneFormScreen({
   route: { params },
 }: RootScreenProps<'MilestoneForm'>) {
-  const source = useFormSource(params.recordId, async (repository, id) => {
+  const query = useFormSource(params.recordId, async (repository, id) => {
     const project = await repository.projects.findById(params.projectId);
     const record = await repository.milestones.findById(id);
     const tasks = await repository.tasks.listBySection(params.projectId, id);
     return project && { record, project, progress: calculateProgress(tasks) };
   });
-  return source.data ? (
-    <MilestoneForm source={source.data} />
+  return query.data ? (
+    <MilestoneForm source={query.data} />
   ) : (
-    <QueryFallbackScreen query={source} />
+    <QueryFallbackScreen query={query} />
   );
 }

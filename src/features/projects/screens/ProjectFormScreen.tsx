@@ -48,10 +48,10 @@ function ProjectForm({ source }: { source: ProjectFormSource }) {
 }
 
 export function ProjectFormScreen({ route }: RootScreenProps<'ProjectForm'>) {
-  const source = useProjectFormSource(route.params);
-  return source.data ? (
-    <ProjectForm source={source.data} />
+  const query = useProjectFormSource(route.params);
+  return query.data ? (
+    <ProjectForm source={query.data} />
   ) : (
-    <QueryFallbackScreen query={source} />
+    <QueryFallbackScreen query={query} />
   );
 }

@@ -23,23 +23,20 @@ import { TitleAndTextFields } from '../components/forms/TitleAndTextFields';
 import { taskSchema, toTaskValues } from '../domain/formValues';
 import { usePlanItemForm } from '../hooks/usePlanItemForm';
 
-interface TaskFormProps {
-  source: FormSource<{
-    record: Task | null;
-    project: Project;
-    milestones: Milestone[];
-  }>;
-  defaultMilestoneId?: string;
-}
+type TaskFormSource = FormSource<{
+  record: Task | null;
+  project: Project;
+  milestones: Milestone[];
+}>;
 
-function TaskForm({ source, defaultMilestoneId }: TaskFormProps) {
+function TaskForm({ source }: { source: TaskFormSource }) {
   const { recordId, record, project, milestones } = source;
   const { t } = useTranslation();
   const { form, closeAfterDeletion } = usePlanItemForm({
     kind: 'task',
     source,
     schema: taskSchema,
-    initialValues: toTaskValues(record, defaultMilestoneId),
+    initialValues: toTaskValues(record),
     save: (context, values) =>
       saveTask(context, { projectId: project.id, taskId: recordId, values }),
   });
@@ -72,7 +69,7 @@ function TaskForm({ source, defaultMilestoneId }: TaskFormProps) {
 export function TaskFormScreen({
   route: { params },
 }: RootScreenProps<'TaskForm'>) {
-  const source = useFormSource(params.recordId, async (repository, id) => {
+  const query = useFormSource(params.recordId, async (repository, id) => {
     const project = await repository.projects.findById(params.projectId);
     const record = await repository.tasks.findById(id);
     const milestones = await repository.milestones.listByProject(
@@ -80,9 +77,9 @@ export function TaskFormScreen({
     );
     return project && { record, project, milestones };
   });
-  return source.data ? (
-    <TaskForm source={source.data} defaultMilestoneId={params.milestoneId} />
+  return query.data ? (
+    <TaskForm source={query.data} />
   ) : (
-    <QueryFallbackScreen query={source} />
+    <QueryFallbackScreen query={query} />
   );
 }

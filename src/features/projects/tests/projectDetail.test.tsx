@@ -12,7 +12,7 @@ import { buildPlan } from './fixtures';
 import { openProject, pressMenuAction } from './openProject';
 
 describe('Project detail', () => {
-  it('invites the first task in an empty plan', async () => {
+  it('shows the empty state of a plan without tasks', async () => {
     await openProject(buildPlan());
 
     expect(screen.getByText('Nothing planned yet')).toBeOnTheScreen();

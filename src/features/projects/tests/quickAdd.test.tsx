@@ -162,7 +162,7 @@ describe('inline "Add task" row', () => {
     ]);
   });
 
-  it('leaves no draft behind a saved task', async () => {
+  it('leaves no draft after a task is saved', async () => {
     const { repository } = await typeInlineText('Sow');
     await changeAppState('background');
 

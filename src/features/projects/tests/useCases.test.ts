@@ -21,32 +21,32 @@ const PROJECT_VALUES = { ...toProjectValues(null), title: 'Greenhouse' };
 async function createDatabase(records: Parameters<typeof saveRecords>[1]) {
   const repository = await createFakeRepository();
   await saveRecords(repository, records);
-  function run<Input>(operation: UseCase<Input, unknown>, input: Input) {
+  function runUseCase<Input>(operation: UseCase<Input, unknown>, input: Input) {
     return repository.runInTransaction(transaction =>
       operation({ transaction, now: NOW }, input),
     );
   }
-  return { repository, run };
+  return { repository, runUseCase };
 }
 
 async function createGardenDatabase() {
   const plan = buildGardenPlan();
   const projectId = plan.project.id;
-  const { repository, run } = await createDatabase(toRecords(plan));
+  const { repository, runUseCase } = await createDatabase(toRecords(plan));
   async function readTitles(milestoneId: string | null) {
     const tasks = await repository.tasks.listBySection(projectId, milestoneId);
     return tasks.map(task => task.title);
   }
-  return { ...plan, projectId, repository, run, readTitles };
+  return { ...plan, projectId, repository, runUseCase, readTitles };
 }
 
 describe('saveProject', () => {
   it('links a converted idea and copies it into the snapshot', async () => {
     const sketch = buildSketch();
     const idea = buildIdea({ title: 'Front view', sketch });
-    const { repository, run } = await createDatabase({ ideas: [idea] });
+    const { repository, runUseCase } = await createDatabase({ ideas: [idea] });
 
-    await run(saveProject, {
+    await runUseCase(saveProject, {
       projectId: 'new',
       ideaId: idea.id,
       values: PROJECT_VALUES,
@@ -64,11 +64,11 @@ describe('saveProject', () => {
     'creates a standalone project when the idea is %s',
     async state => {
       const { idea, project } = buildConvertedIdea();
-      const { repository, run } = await createDatabase(
+      const { repository, runUseCase } = await createDatabase(
         state === 'converted' ? { ideas: [idea], projects: [project] } : {},
       );
 
-      await run(saveProject, {
+      await runUseCase(saveProject, {
         projectId: 'new',
         ideaId: idea.id,
         values: PROJECT_VALUES,
@@ -83,12 +83,15 @@ describe('saveProject', () => {
 
   it('keeps the link and the snapshot of an edited project', async () => {
     const { idea, project } = buildConvertedIdea();
-    const { repository, run } = await createDatabase({
+    const { repository, runUseCase } = await createDatabase({
       ideas: [idea],
       projects: [project],
     });
 
-    await run(saveProject, { projectId: project.id, values: PROJECT_VALUES });
+    await runUseCase(saveProject, {
+      projectId: project.id,
+      values: PROJECT_VALUES,
+    });
 
     expect(await repository.projects.findById(project.id)).toEqual({
       ...project,
@@ -100,9 +103,9 @@ describe('saveProject', () => {
 
 describe('deleteProject', () => {
   it('deletes the milestones and tasks', async () => {
-    const { projectId, repository, run } = await createGardenDatabase();
+    const { projectId, repository, runUseCase } = await createGardenDatabase();
 
-    await run(deleteProject, projectId);
+    await runUseCase(deleteProject, projectId);
 
     expect(await repository.milestones.count()).toBe(0);
     expect(await repository.tasks.count()).toBe(0);
@@ -110,12 +113,12 @@ describe('deleteProject', () => {
 
   it('returns the linked idea to the status "idea"', async () => {
     const { idea, project } = buildConvertedIdea();
-    const { repository, run } = await createDatabase({
+    const { repository, runUseCase } = await createDatabase({
       ideas: [idea],
       projects: [project],
     });
 
-    await run(deleteProject, project.id);
+    await runUseCase(deleteProject, project.id);
 
     expect((await repository.ideas.findById(idea.id))?.status).toBe('idea');
   });
@@ -123,9 +126,9 @@ describe('deleteProject', () => {
 
 describe('milestones', () => {
   it('adds a new milestone last', async () => {
-    const { projectId, repository, run } = await createGardenDatabase();
+    const { projectId, repository, runUseCase } = await createGardenDatabase();
 
-    await run(saveMilestone, {
+    await runUseCase(saveMilestone, {
       projectId,
       milestoneId: 'new',
       values: PROJECT_VALUES,
@@ -139,9 +142,9 @@ describe('milestones', () => {
   });
 
   it('moves kept tasks after the tasks without a milestone', async () => {
-    const { milestones, run, readTitles } = await createGardenDatabase();
+    const { milestones, runUseCase, readTitles } = await createGardenDatabase();
 
-    await run(deleteMilestone, {
+    await runUseCase(deleteMilestone, {
       milestoneId: milestones[0].id,
       shouldKeepTasks: true,
     });
@@ -157,11 +160,12 @@ describe('milestones', () => {
 
 describe('tasks', () => {
   it('keeps the position and doneAt of an edited task', async () => {
-    const { projectId, tasks, repository, run } = await createGardenDatabase();
+    const { projectId, tasks, repository, runUseCase } =
+      await createGardenDatabase();
     const [task] = tasks;
     const values = { ...toTaskValues(task), title: 'Measure twice' };
 
-    await run(saveTask, { projectId, taskId: task.id, values });
+    await runUseCase(saveTask, { projectId, taskId: task.id, values });
 
     expect(await repository.tasks.findById(task.id)).toEqual({
       ...task,
@@ -171,20 +175,28 @@ describe('tasks', () => {
   });
 
   it('saves a task without a milestone when its milestone is deleted', async () => {
-    const { projectId, run, readTitles } = await createGardenDatabase();
-    const values = { ...toTaskValues(null, 'deleted'), title: 'Water' };
+    const { projectId, runUseCase, readTitles } = await createGardenDatabase();
+    const values = {
+      ...toTaskValues(null),
+      milestoneId: 'deleted',
+      title: 'Water',
+    };
 
-    await run(saveTask, { projectId, taskId: 'new', values });
+    await runUseCase(saveTask, { projectId, taskId: 'new', values });
 
     expect(await readTitles(null)).toEqual(['Choose a rain barrel', 'Water']);
   });
 
   it('adds several tasks last, in the given order', async () => {
-    const { projectId, milestones, run, readTitles } =
+    const { projectId, milestones, runUseCase, readTitles } =
       await createGardenDatabase();
     const milestoneId = milestones[1].id;
 
-    await run(addTasks, { projectId, milestoneId, titles: ['Sow', 'Rake'] });
+    await runUseCase(addTasks, {
+      projectId,
+      milestoneId,
+      titles: ['Sow', 'Rake'],
+    });
 
     expect(await readTitles(milestoneId)).toEqual([
       'Fill with soil',
@@ -199,10 +211,10 @@ describe('tasks', () => {
   ])(
     'sets doneAt to $expected for done=$done',
     async ({ taskIndex, done, expected }) => {
-      const { tasks, repository, run } = await createGardenDatabase();
+      const { tasks, repository, runUseCase } = await createGardenDatabase();
       const { id } = tasks[taskIndex];
 
-      await run(setTaskDone, { id, done });
+      await runUseCase(setTaskDone, { id, done });
 
       expect((await repository.tasks.findById(id))?.doneAt).toBe(expected);
     },

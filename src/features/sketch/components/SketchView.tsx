@@ -7,6 +7,9 @@ import { calculateCropBounds, calculateFitScale } from '../domain/viewport';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { StrokePaths } from './StrokePaths';
 
+/** In points on the screen. It keeps a thumbnail legible. */
+const MIN_STROKE_WIDTH = 1.25;
+
 interface SketchViewProps {
   sketch: Sketch;
   /** Without a label, screen readers skip the view. */
@@ -15,8 +18,6 @@ interface SketchViewProps {
   style?: StyleProp<ViewStyle>;
   /** Fits the strokes instead of the whole sketch. */
   isCropped?: boolean;
-  /** In points on the screen. It keeps a thumbnail legible. */
-  minStrokeWidth?: number;
 }
 
 /** A read-only sketch, centred in the view at its own aspect ratio. */
@@ -25,7 +26,6 @@ export const SketchView = memo(function SketchView({
   accessibilityLabel,
   style,
   isCropped = false,
-  minStrokeWidth = 1.25,
 }: SketchViewProps) {
   const styles = useStyles();
   const bounds = useMemo(
@@ -55,7 +55,7 @@ export const SketchView = memo(function SketchView({
       >
         <StrokePaths
           strokes={sketch.strokes}
-          minStrokeWidth={minStrokeWidth / calculateFitScale(bounds, size)}
+          minStrokeWidth={MIN_STROKE_WIDTH / calculateFitScale(bounds, size)}
         />
       </Svg>
     </View>

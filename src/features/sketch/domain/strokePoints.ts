@@ -16,7 +16,7 @@ export interface SampleBatch {
 /** The number of pointer samples that are simplified together. */
 export const SAMPLE_BATCH_SIZE = 128;
 
-/** Leaves room for the curve's bulge and for rounding within 1 pt of the samples. */
+/** Leaves a margin for the curve's bulge and for rounding within 1 pt of the samples. */
 const SIMPLIFICATION_TOLERANCE = 0.65;
 /** A finger moves a little during a tap. */
 const MAX_DOT_LENGTH = 1.5;

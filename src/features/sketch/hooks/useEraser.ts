@@ -26,7 +26,7 @@ export function useEraser({
 }: EraserOptions) {
   const position = useSharedValue<Point | null>(null);
   // Several moves can arrive before the next render, so the handlers read a ref.
-  const touchedStrokes = useRef(new Set<Stroke>());
+  const touchedStrokesRef = useRef(new Set<Stroke>());
   const [hiddenStrokes, setHiddenStrokes] = useState(new Set<Stroke>());
 
   function eraseSegment(start: Point, end: Point) {
@@ -34,20 +34,20 @@ export function useEraser({
       strokes,
       [toSketchPoint(start, viewport), toSketchPoint(end, viewport)],
       ERASER_RADIUS / viewport.scale,
-    ).filter(stroke => !touchedStrokes.current.has(stroke));
+    ).filter(stroke => !touchedStrokesRef.current.has(stroke));
     if (newStrokes.length > 0) {
-      touchedStrokes.current = new Set([
-        ...touchedStrokes.current,
+      touchedStrokesRef.current = new Set([
+        ...touchedStrokesRef.current,
         ...newStrokes,
       ]);
-      setHiddenStrokes(touchedStrokes.current);
+      setHiddenStrokes(touchedStrokesRef.current);
     }
   }
 
   function finishErasing() {
-    onErase([...touchedStrokes.current]);
-    touchedStrokes.current = new Set();
-    setHiddenStrokes(touchedStrokes.current);
+    onErase([...touchedStrokesRef.current]);
+    touchedStrokesRef.current = new Set();
+    setHiddenStrokes(touchedStrokesRef.current);
   }
 
   const moveEraser = ({ x, y, numberOfPointers }: PanGestureBeginEvent) => {

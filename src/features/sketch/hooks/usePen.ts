@@ -29,7 +29,7 @@ export function usePen({
   remainingPointCount,
   onStroke,
 }: PenOptions) {
-  const activeStroke = useRef({
+  const activeStrokeRef = useRef({
     points: [] as Point[],
     pathData: '',
     batchId: 0,
@@ -40,7 +40,7 @@ export function usePen({
   const batchSize = useSharedValue(calculateBatchSize(remainingPointCount));
 
   const publishActiveStroke = useCallback(() => {
-    const { points, pathData, batchId } = activeStroke.current;
+    const { points, pathData, batchId } = activeStrokeRef.current;
     simplifiedPath.set(pathData);
     drawnBatchId.set(batchId);
     batchSize.set(calculateBatchSize(remainingPointCount - points.length));
@@ -50,16 +50,16 @@ export function usePen({
   useEffect(publishActiveStroke, [finishedBatchId, publishActiveStroke]);
 
   function handleBatch({ id, kind, samples }: SampleBatch) {
-    const previous = activeStroke.current;
+    const previous = activeStrokeRef.current;
     const points = appendSamples(previous.points, samples);
     if (kind === 'continued' && points.length < remainingPointCount) {
       const newPoints = points.slice(Math.max(previous.points.length - 1, 0));
       const pathData = previous.pathData + buildCurvePath(newPoints);
-      activeStroke.current = { points, pathData, batchId: id };
+      activeStrokeRef.current = { points, pathData, batchId: id };
       publishActiveStroke();
       return;
     }
-    activeStroke.current = { points: [], pathData: '', batchId: id };
+    activeStrokeRef.current = { points: [], pathData: '', batchId: id };
     onStroke(finishStrokePoints(points, kind));
     setFinishedBatchId(id);
   }

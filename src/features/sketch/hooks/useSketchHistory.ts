@@ -18,7 +18,7 @@ export function useSketchHistory(
     initialSketch,
     createSketchHistory,
   );
-  const reportedSketch = useRef(present);
+  const reportedSketchRef = useRef(present);
 
   const reportChange = useEffectEvent((sketch: Sketch) => {
     onChange(
@@ -27,8 +27,8 @@ export function useSketchHistory(
   });
 
   useEffect(() => {
-    if (present !== reportedSketch.current) {
-      reportedSketch.current = present;
+    if (present !== reportedSketchRef.current) {
+      reportedSketchRef.current = present;
       reportChange(present);
     }
   }, [present]);

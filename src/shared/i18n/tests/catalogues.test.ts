@@ -24,7 +24,7 @@ function removePluralSuffix(key) {
   return key.replace(PLURAL_SUFFIX_PATTERN, '');
 }
 
-/** A plural form may spell its count out, so `count` is left aside. */
+/** A plural form may spell its count out, so `count` is excluded. */
 function listPlaceholderNames(text) {
   const names = [...text.matchAll(PLACEHOLDER_PATTERN)].map(match => match[1]);
   return [...new Set(names)].filter(name => name !== 'count').sort();

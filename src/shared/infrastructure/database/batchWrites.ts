@@ -93,7 +93,7 @@ export async function saveRows(
   );
   const updatedRows = rows.filter(row => storedRows.has(row.id));
   const newRows = rows.filter(row => !storedRows.has(row.id));
-  // Each column of an update costs two parameters a row, and the upkeep of its indexes.
+  // Each column of an update costs two parameters a row, and a write to its indexes.
   const changedColumnNames = columnNames.filter(name =>
     updatedRows.some(row => row[name] !== storedRows.get(row.id)?.[name]),
   );

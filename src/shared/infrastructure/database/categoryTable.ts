@@ -20,14 +20,8 @@ const categoryMapping: TableMapping<Category, Category> = {
 export function createCategoryTable(
   driver: SqlDriver,
 ): Transaction['categories'] {
-  const table = createRecordTable(driver, categoryMapping);
   return {
-    ...table.operations,
-
-    findByName: name =>
-      table.selectOne('WHERE normalized_name = ?', [
-        normalizeCategoryName(name),
-      ]),
+    ...createRecordTable(driver, categoryMapping).operations,
 
     async countIdeasByCategoryId() {
       const rows = await driver.execute<{ id: string; ideaCount: number }>(

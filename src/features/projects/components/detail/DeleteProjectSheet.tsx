@@ -38,7 +38,7 @@ export function DeleteProjectSheet({
       message={joinParts(
         [
           contents && t('projects.deletion.contents', { contents }),
-          t('projects.deletion.permanent'),
+          t('common.cannotBeUndone'),
           plan.originIdea && t('projects.deletion.ideaStays'),
         ],
         ' ',

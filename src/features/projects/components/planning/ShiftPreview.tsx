@@ -14,7 +14,7 @@ import {
 import { describeContents } from '../../domain/describeContents';
 import type { ShiftResult } from '../../domain/shift';
 
-/** The widest item that moves stands for the whole shift. */
+/** The preview shows the project if it moves, else the first milestone or task that does. */
 function selectLeadingItem({ project, milestones, tasks }: PlanRows) {
   return project ?? milestones?.[0] ?? tasks?.[0];
 }

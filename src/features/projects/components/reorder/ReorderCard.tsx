@@ -17,7 +17,7 @@ interface ReorderCardProps {
   isLifted?: boolean;
 }
 
-/** The face of a movable row. It fills the row's fixed height. */
+/** The content of a movable row. It fills the row's fixed height. */
 export function ReorderCard({ item, isLifted = false }: ReorderCardProps) {
   const styles = useStyles();
   const isTask = 'done' in item;

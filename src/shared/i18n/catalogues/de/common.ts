@@ -11,6 +11,8 @@ export const common = {
   share: 'Teilen',
   undo: 'Rückgängig',
   responsible: 'Verantwortlich',
+  responsibleList: 'Verantwortlich: {{addresses}}',
+  cannotBeUndone: 'Das lässt sich nicht rückgängig machen.',
   percent: '{{percent}} %',
   saveError: 'Speichern fehlgeschlagen. Versuch es noch einmal.',
   noShareApp: 'Keine App zum Teilen verfügbar',

@@ -56,14 +56,12 @@ export const ideas = {
   },
   delete: {
     title: 'Diese Idee löschen?',
-    message: 'Das lässt sich nicht rückgängig machen.',
     convertedMessage:
       'Das Projekt bleibt bestehen und behält die Idee so, wie sie bei der Umwandlung war.',
     confirm: 'Idee löschen',
   },
   share: {
     category: 'Kategorie: {{name}}',
-    responsible: 'Verantwortlich: {{addresses}}',
     sketchNotice: 'Diese Idee enthält eine Skizze.',
   },
 };

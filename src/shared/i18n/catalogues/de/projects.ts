@@ -102,9 +102,5 @@ export const projects = {
     done: '„{{title}}“ gelöscht',
     contents: 'Damit löschst du auch {{contents}}.',
     ideaStays: 'Die ursprüngliche Idee bleibt erhalten.',
-    permanent: 'Das lässt sich nicht rückgängig machen.',
-  },
-  share: {
-    responsible: 'Verantwortlich: {{addresses}}',
   },
 };

@@ -11,6 +11,8 @@ export const common = {
   share: 'Share',
   undo: 'Undo',
   responsible: 'Responsible',
+  responsibleList: 'Responsible: {{addresses}}',
+  cannotBeUndone: 'This cannot be undone.',
   percent: '{{percent}}%',
   saveError: 'Could not save. Try again.',
   noShareApp: 'No app available to share',

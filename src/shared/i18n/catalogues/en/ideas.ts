@@ -56,14 +56,12 @@ export const ideas = {
   },
   delete: {
     title: 'Delete this idea?',
-    message: 'This cannot be undone.',
     convertedMessage:
       'The project stays, and keeps this idea as it was when you converted it.',
     confirm: 'Delete idea',
   },
   share: {
     category: 'Category: {{name}}',
-    responsible: 'Responsible: {{addresses}}',
     sketchNotice: 'This idea contains a sketch.',
   },
 } as const;

@@ -98,9 +98,5 @@ export const projects = {
     done: '“{{title}}” deleted',
     contents: 'This also deletes {{contents}}.',
     ideaStays: 'The original idea stays in Ideas.',
-    permanent: 'This cannot be undone.',
-  },
-  share: {
-    responsible: 'Responsible: {{addresses}}',
   },
 } as const;

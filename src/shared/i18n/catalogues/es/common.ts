@@ -11,6 +11,8 @@ export const common = {
   share: 'Compartir',
   undo: 'Deshacer',
   responsible: 'Responsables',
+  responsibleList: 'Responsables: {{addresses}}',
+  cannotBeUndone: 'Esta acción no se puede deshacer.',
   percent: '{{percent}} %',
   saveError: 'No se pudo guardar. Inténtalo de nuevo.',
   noShareApp: 'No hay ninguna app disponible para compartir',

@@ -56,14 +56,12 @@ export const ideas = {
   },
   delete: {
     title: '¿Eliminar esta idea?',
-    message: 'Esta acción no se puede deshacer.',
     convertedMessage:
       'El proyecto se conserva y guarda esta idea tal como estaba al convertirla.',
     confirm: 'Eliminar idea',
   },
   share: {
     category: 'Categoría: {{name}}',
-    responsible: 'Responsables: {{addresses}}',
     sketchNotice: 'Esta idea contiene un boceto.',
   },
 };

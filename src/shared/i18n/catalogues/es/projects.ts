@@ -109,9 +109,5 @@ export const projects = {
     done: 'Se ha eliminado «{{title}}»',
     contents: 'Esto también elimina {{contents}}.',
     ideaStays: 'La idea original se conserva.',
-    permanent: 'Esta acción no se puede deshacer.',
-  },
-  share: {
-    responsible: 'Responsables: {{addresses}}',
   },
 };

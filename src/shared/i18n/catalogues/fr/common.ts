@@ -11,6 +11,8 @@ export const common = {
   share: 'Partager',
   undo: 'Annuler',
   responsible: 'Responsables',
+  responsibleList: 'Responsables : {{addresses}}',
+  cannotBeUndone: 'Cette action est irréversible.',
   percent: '{{percent}} %',
   saveError: 'Enregistrement impossible. Réessayez.',
   noShareApp: 'Aucune application disponible pour partager',

@@ -57,14 +57,12 @@ export const ideas = {
   },
   delete: {
     title: 'Supprimer cette idée ?',
-    message: 'Cette action est irréversible.',
     convertedMessage:
       'Le projet est conservé et garde cette idée telle qu’elle était lors de la conversion.',
     confirm: 'Supprimer l’idée',
   },
   share: {
     category: 'Catégorie : {{name}}',
-    responsible: 'Responsables : {{addresses}}',
     sketchNotice: 'Cette idée contient un croquis.',
   },
 };

@@ -111,9 +111,5 @@ export const projects = {
     done: '« {{title}} » a été supprimé',
     contents: 'Cela supprime aussi {{contents}}.',
     ideaStays: 'L’idée d’origine est conservée.',
-    permanent: 'Cette action est irréversible.',
-  },
-  share: {
-    responsible: 'Responsables : {{addresses}}',
   },
 };
