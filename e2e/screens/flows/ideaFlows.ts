@@ -12,6 +12,10 @@ export const IDEA_FLOWS: Flow[] = [
       await checkState('new-idea-sheet', t('ideas.newIdea.noteHint'));
       await closeSheet();
 
+      await press(t('categories.uncategorised'), 'radio');
+      await checkState('uncategorised', 'Repair café');
+      await press(t('ideas.filter.all'), 'radio');
+
       await fill(t('ideas.search.label'), 'zeppelin', 'searchbox');
       await checkState('no-results', t('ideas.noResults.message'));
 
