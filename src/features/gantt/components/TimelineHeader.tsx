@@ -58,7 +58,7 @@ export const TimelineHeader = memo(function TimelineHeader({
   const todayX = getTodayX(axis);
   const monthPattern =
     metrics.timelineWidth < MIN_FULL_MONTH_NAME_WIDTH
-      ? 'LLL yyyy'
+      ? 'MMM yyyy'
       : 'LLLL yyyy';
 
   return (

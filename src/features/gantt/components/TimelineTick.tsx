@@ -7,7 +7,7 @@ import { AppText, createThemedStyles } from '../../../shared/ui';
 import type { HorizontalFrame } from '../domain/coordinates';
 import { MAX_AXIS_FONT_SCALE } from '../domain/metrics';
 
-const PATTERNS = { day: 'EEEEE d', week: 'd', month: 'LLL' } as const;
+const PATTERNS = { day: 'EEEEE d', week: 'd', month: 'MMM' } as const;
 
 interface TimelineTickProps extends HorizontalFrame {
   day: number;
