@@ -28,6 +28,9 @@ export const PLANNING_FLOWS: Flow[] = [
         'too-long',
         t('planning.quickAdd.tooLong', { maxLength: MAX_TASK_TITLE_LENGTH }),
       );
+
+      await driver.press(t('common.back'));
+      await checkState('discard-sheet', t('forms.discard.title'));
     },
   },
   {
