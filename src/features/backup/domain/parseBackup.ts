@@ -9,7 +9,7 @@ import {
 } from './backupFormat';
 import { createBatchRunner, type ProgressListener } from './batchRunner';
 import { validateRecords } from './validateRecords';
-import { isInstant, isInteger, isJsonObject, toTimestamp } from './valueRules';
+import { isInteger, isJsonObject, parseTimestamp } from './valueRules';
 
 function parseJson(text: string): unknown {
   // trim also removes a byte-order mark.
@@ -41,14 +41,15 @@ export async function parseBackup(
   if (isInteger(root.version) && root.version > BACKUP_VERSION) {
     throw new BackupError('newerVersion');
   }
-  if (root.version !== BACKUP_VERSION || !isInstant(root.createdAt)) {
+  const createdAt = parseTimestamp(root.createdAt);
+  if (root.version !== BACKUP_VERSION || createdAt === undefined) {
     throw new BackupError('damaged');
   }
 
   const values = mapCollections(name => requireArray(root[name]));
   const recordCount = sumCounts(countRecords(values));
   return {
-    createdAt: toTimestamp(root.createdAt),
+    createdAt,
     records: await validateRecords(
       values,
       createBatchRunner(recordCount, onProgress),

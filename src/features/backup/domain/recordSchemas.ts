@@ -1,16 +1,22 @@
-import { boolean, mixed, object, string } from 'yup';
+import {
+  isCalendarDate,
+  isDateRangeOrdered,
+  type DateRange,
+} from '../../../shared/domain/calendarDate';
 import {
   IDEA_KINDS,
   IDEA_STATUSES,
   PROJECT_STATUSES,
+  type Category,
+  type Idea,
   type IdeaContent,
+  type Milestone,
   type Project,
   type Task,
 } from '../../../shared/domain/entities';
 import {
   createMultilineTextSchema,
   createTitleSchema,
-  dateRangeSchemaFields,
 } from '../../../shared/domain/fieldSchemas';
 import {
   MAX_BODY_LENGTH,
@@ -20,104 +26,108 @@ import {
   MAX_TITLE_LENGTH,
 } from '../../../shared/domain/limits';
 import {
+  acceptIf,
+  acceptOneOf,
+  acceptText,
+  allowNull,
+  parseRecord,
+  requireThat,
+  type RecordSchema,
+} from './fieldParsers';
+import {
   isColor,
   isEmailList,
   isId,
-  isInstant,
   isInteger,
+  isJsonObject,
   isSketch,
+  parseTimestamp,
   stripUnknownSketchKeys,
-  toTimestamp,
 } from './valueRules';
 
-const idSchema = mixed(isId).defined();
-const timestampSchema = mixed(isInstant)
-  .defined()
-  .transform((value: unknown) =>
-    isInstant(value) ? toTimestamp(value) : value,
-  );
-const titleSchema = createTitleSchema(MAX_TITLE_LENGTH);
-const bodySchema = createMultilineTextSchema(MAX_BODY_LENGTH);
+const parseId = acceptIf(isId);
+const parseDate = allowNull(acceptIf(isCalendarDate));
+const parseTitle = acceptText(createTitleSchema(MAX_TITLE_LENGTH));
+const parseBody = acceptText(createMultilineTextSchema(MAX_BODY_LENGTH));
 
-const ideaContentFields = {
-  title: titleSchema,
-  kind: string().oneOf(IDEA_KINDS).defined(),
-  body: bodySchema,
-  sketch: mixed(isSketch)
-    .nullable()
-    .defined()
-    .transform((value: unknown) =>
-      isSketch(value) ? stripUnknownSketchKeys(value) : value,
-    )
-    .test(
-      'matchesKind',
-      (sketch, { parent }) =>
-        (sketch !== null) === ((parent as IdeaContent).kind === 'sketch'),
-    ),
+function parseSketch(value: unknown) {
+  return isSketch(value) ? stripUnknownSketchKeys(value) : undefined;
+}
+
+const ideaContentSchema: RecordSchema<IdeaContent> = {
+  title: parseTitle,
+  kind: acceptOneOf(IDEA_KINDS),
+  body: parseBody,
+  sketch: requireThat(
+    allowNull(parseSketch),
+    (sketch, { kind }) => (sketch !== null) === (kind === 'sketch'),
+  ),
+};
+
+function parseOriginSnapshot(value: unknown) {
+  return isJsonObject(value)
+    ? parseRecord(ideaContentSchema, value, 'originSnapshot.')
+    : undefined;
+}
+
+const dateRangeSchema: RecordSchema<DateRange> = {
+  startDate: parseDate,
+  dueDate: requireThat(parseDate, (dueDate, { startDate }) =>
+    isDateRangeOrdered({ startDate, dueDate } as DateRange),
+  ),
 };
 
 const editableRecordFields = {
-  id: idSchema,
-  responsibleEmails: mixed(isEmailList).defined(),
-  updatedAt: timestampSchema,
+  id: parseId,
+  responsibleEmails: acceptIf(isEmailList),
+  updatedAt: parseTimestamp,
 };
 
-const planItemFields = {
-  ...editableRecordFields,
-  ...dateRangeSchemaFields,
-  projectId: idSchema,
-  position: mixed(isInteger).defined(),
+export const categorySchema: RecordSchema<Category> = {
+  id: parseId,
+  name: acceptText(createTitleSchema(MAX_CATEGORY_NAME_LENGTH)),
+  color: acceptIf(isColor),
+  createdAt: parseTimestamp,
 };
 
-export const categorySchema = object({
-  id: idSchema,
-  name: createTitleSchema(MAX_CATEGORY_NAME_LENGTH),
-  color: mixed(isColor).defined(),
-  createdAt: timestampSchema,
-});
-
-export const ideaSchema = object({
+export const ideaSchema: RecordSchema<Idea> = {
   ...editableRecordFields,
-  ...ideaContentFields,
-  categoryId: idSchema.nullable(),
-  status: string().oneOf(IDEA_STATUSES).defined(),
-  createdAt: timestampSchema,
-});
+  ...ideaContentSchema,
+  categoryId: allowNull(parseId),
+  status: acceptOneOf(IDEA_STATUSES),
+  createdAt: parseTimestamp,
+};
 
-export const projectSchema = object({
+export const projectSchema: RecordSchema<Project> = {
   ...editableRecordFields,
-  ...dateRangeSchemaFields,
-  title: titleSchema,
-  description: bodySchema,
-  ideaId: idSchema.nullable(),
-  originSnapshot: object(ideaContentFields)
-    .default(undefined)
-    .nullable()
-    .defined()
-    .test(
-      'presentWhenLinked',
-      (snapshot, { parent }) =>
-        snapshot !== null || (parent as Project).ideaId === null,
-    ),
-  status: string().oneOf(PROJECT_STATUSES).defined(),
-  createdAt: timestampSchema,
-});
+  ...dateRangeSchema,
+  title: parseTitle,
+  description: parseBody,
+  ideaId: allowNull(parseId),
+  originSnapshot: requireThat(
+    allowNull(parseOriginSnapshot),
+    (snapshot, { ideaId }) => snapshot !== null || ideaId === null,
+  ),
+  status: acceptOneOf(PROJECT_STATUSES),
+  createdAt: parseTimestamp,
+};
 
-export const milestoneSchema = object({
-  ...planItemFields,
-  title: titleSchema,
-});
+export const milestoneSchema: RecordSchema<Milestone> = {
+  ...editableRecordFields,
+  ...dateRangeSchema,
+  projectId: parseId,
+  title: parseTitle,
+  position: acceptIf(isInteger),
+};
 
-export const taskSchema = object({
-  ...planItemFields,
-  milestoneId: idSchema.nullable(),
-  title: createTitleSchema(MAX_TASK_TITLE_LENGTH),
-  notes: createMultilineTextSchema(MAX_TASK_NOTES_LENGTH),
-  done: boolean().defined(),
-  doneAt: timestampSchema
-    .nullable()
-    .test(
-      'matchesDone',
-      (doneAt, { parent }) => (doneAt !== null) === (parent as Task).done,
-    ),
-});
+export const taskSchema: RecordSchema<Task> = {
+  ...milestoneSchema,
+  milestoneId: allowNull(parseId),
+  title: acceptText(createTitleSchema(MAX_TASK_TITLE_LENGTH)),
+  notes: acceptText(createMultilineTextSchema(MAX_TASK_NOTES_LENGTH)),
+  done: acceptOneOf([true, false]),
+  doneAt: requireThat(
+    allowNull(parseTimestamp),
+    (doneAt, { done }) => (doneAt !== null) === done,
+  ),
+};

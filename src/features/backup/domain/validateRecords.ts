@@ -1,7 +1,11 @@
-import { ValidationError, type Schema } from 'yup';
 import { createInvalidRecordError } from './backupError';
 import type { CollectionName, Records } from './backupFormat';
 import type { BatchRunner } from './batchRunner';
+import {
+  InvalidFieldError,
+  parseRecord,
+  type RecordSchema,
+} from './fieldParsers';
 import {
   categorySchema,
   ideaSchema,
@@ -14,21 +18,20 @@ import { validateRelations } from './validateRelations';
 export type UnvalidatedRecords = Record<CollectionName, readonly unknown[]>;
 
 function validateRecord<Entity>(
-  schema: Schema<Entity>,
+  schema: RecordSchema<Entity>,
   collectionName: CollectionName,
   index: number,
   value: unknown,
 ): Entity {
   try {
-    return schema.validateSync(value, { stripUnknown: true });
+    return parseRecord(schema, value);
   } catch (error) {
-    if (!ValidationError.isError(error)) {
+    if (!(error instanceof InvalidFieldError)) {
       throw error;
     }
     throw createInvalidRecordError(collectionName, index, value, {
       reason: 'invalidValue',
-      // The path is empty when `value` is not an object.
-      field: error.path || collectionName,
+      field: error.field || collectionName,
     });
   }
 }
@@ -43,7 +46,7 @@ export async function validateRecords(
 ): Promise<Records> {
   async function validateCollection<Entity>(
     collectionName: CollectionName,
-    schema: Schema<Entity>,
+    schema: RecordSchema<Entity>,
   ) {
     const entities: Entity[] = [];
     await runInBatches(values[collectionName], batch => {

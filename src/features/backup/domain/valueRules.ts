@@ -35,24 +35,19 @@ export function isInteger(value: unknown): value is number {
   return Number.isSafeInteger(value);
 }
 
-/** Date.parse is specified only for a T before the time and a colon in the offset. */
-function parseInstant(text: string): number {
-  return Date.parse(
-    text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+/** Converts an ISO 8601 instant with any UTC offset. Returns undefined for other values. */
+export function parseTimestamp(value: unknown): Timestamp | undefined {
+  if (
+    typeof value !== 'string' ||
+    !isCalendarDate(TIMESTAMP_PATTERN.exec(value)?.[1])
+  ) {
+    return undefined;
+  }
+  // Date.parse is specified only for a T before the time and a colon in the offset.
+  const time = Date.parse(
+    value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
   );
-}
-
-/** Accepts an ISO 8601 instant with any UTC offset. */
-export function isInstant(value: unknown): value is string {
-  return (
-    typeof value === 'string' &&
-    isCalendarDate(TIMESTAMP_PATTERN.exec(value)?.[1]) &&
-    !Number.isNaN(parseInstant(value))
-  );
-}
-
-export function toTimestamp(instant: string): Timestamp {
-  return new Date(parseInstant(instant)).toISOString();
+  return Number.isNaN(time) ? undefined : new Date(time).toISOString();
 }
 
 export function isEmailList(value: unknown): value is string[] {
@@ -89,7 +84,6 @@ function isStroke(value: unknown): value is Stroke {
   );
 }
 
-/** A plain predicate, because a yup schema for each point would take minutes on a large file. */
 export function isSketch(value: unknown): value is Sketch {
   return (
     isJsonObject(value) &&
