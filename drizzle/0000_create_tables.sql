@@ -40,7 +40,7 @@ CREATE TABLE `ideas` (
 	CONSTRAINT "ideas_sketch" CHECK((kind = 'sketch') = (sketch IS NOT NULL))
 );
 --> statement-breakpoint
-CREATE INDEX `ideas_by_creation` ON `ideas` (`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `ideas_by_creation` ON `ideas` (`created_at`,`id`,`search_text`);--> statement-breakpoint
 CREATE INDEX `ideas_by_category` ON `ideas` (`category_id`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `ideas_by_emails` ON `ideas` (`responsible_emails`) WHERE responsible_emails <> '[]';--> statement-breakpoint
 CREATE TABLE `milestones` (
