@@ -30,31 +30,41 @@ const SCREEN_OPTIONS = {
 // On these screens a drag draws or scrolls, so it must never go back.
 const DRAG_SCREEN_OPTIONS = { gestureEnabled: false };
 
+/** With Metro's inline requires, `getComponent` loads a screen's modules on its first visit. */
 export function StackNavigator() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="IdeaDetail" component={IdeaDetailScreen} />
-      <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+      <Stack.Screen name="IdeaDetail" getComponent={() => IdeaDetailScreen} />
+      <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
       <Stack.Screen
         name="SketchEditor"
-        component={SketchEditorScreen}
+        getComponent={() => SketchEditorScreen}
         options={DRAG_SCREEN_OPTIONS}
       />
-      <Stack.Screen name="Categories" component={CategoriesScreen} />
-      <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-      <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
-      <Stack.Screen name="OriginSnapshot" component={OriginSnapshotScreen} />
-      <Stack.Screen name="MilestoneForm" component={MilestoneFormScreen} />
-      <Stack.Screen name="TaskForm" component={TaskFormScreen} />
-      <Stack.Screen name="ReorderPlan" component={ReorderPlanScreen} />
+      <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
+      <Stack.Screen
+        name="ProjectDetail"
+        getComponent={() => ProjectDetailScreen}
+      />
+      <Stack.Screen name="ProjectForm" getComponent={() => ProjectFormScreen} />
+      <Stack.Screen
+        name="OriginSnapshot"
+        getComponent={() => OriginSnapshotScreen}
+      />
+      <Stack.Screen
+        name="MilestoneForm"
+        getComponent={() => MilestoneFormScreen}
+      />
+      <Stack.Screen name="TaskForm" getComponent={() => TaskFormScreen} />
+      <Stack.Screen name="ReorderPlan" getComponent={() => ReorderPlanScreen} />
       <Stack.Screen
         name="Gantt"
-        component={GanttScreen}
+        getComponent={() => GanttScreen}
         options={DRAG_SCREEN_OPTIONS}
       />
-      <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="Restore" component={RestoreScreen} />
+      <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+      <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
     </Stack.Navigator>
   );
 }

@@ -18,8 +18,8 @@ export function TabNavigator() {
         tabBar={props => <TabBar {...props} />}
       >
         <Tab.Screen name="Ideas" component={IdeasScreen} />
-        <Tab.Screen name="Projects" component={ProjectsScreen} />
-        <Tab.Screen name="Settings" component={SettingsScreen} />
+        <Tab.Screen name="Projects" getComponent={() => ProjectsScreen} />
+        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Tab.Navigator>
       <DraftPrompt />
       <IncomingBackupListener />

@@ -23,7 +23,9 @@ export function CheckboxMark({ isChecked }: { isChecked: boolean }) {
           },
         ]}
       >
-        <Icon icon={Check} size={16} strokeWidth={3} color="textOnPrimary" />
+        {isChecked && (
+          <Icon icon={Check} size={16} strokeWidth={3} color="textOnPrimary" />
+        )}
       </Animated.View>
     </View>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -24,6 +25,12 @@ export function ProgressRing({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const duration = useMotionDuration();
+  // The animated ring renders on every frame of its animation, also of the one at mount.
+  const [initialPercent] = useState(percent);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (isAnimated && !hasChanged && percent !== initialPercent) {
+    setHasChanged(true);
+  }
   const ringProps = {
     size,
     width: 5,
@@ -35,10 +42,10 @@ export function ProgressRing({
   } as const;
   return (
     <View style={{ width: size, height: size }}>
-      {isAnimated ? (
+      {hasChanged ? (
         <AnimatedCircularProgress
           {...ringProps}
-          prefill={ringProps.fill}
+          prefill={initialPercent ?? 0}
           duration={duration}
         />
       ) : (

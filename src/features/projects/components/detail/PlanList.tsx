@@ -22,6 +22,9 @@ import { ProjectOverview } from './ProjectOverview';
 import { SectionRow } from './SectionRow';
 import { TaskRow } from './TaskRow';
 
+// By default FlashList mounts the first screen two rows a commit.
+const INITIAL_RENDER_OPTIONS = { initialDrawBatchSize: 8 };
+
 const getRowKey = (row: PlanRow) => row.key;
 const getRowType = (row: PlanRow) => row.type;
 
@@ -101,6 +104,7 @@ export function PlanList({ plan, onScroll }: PlanListProps) {
             {...calculateProgress(plan.tasks)}
           />
         }
+        overrideProps={INITIAL_RENDER_OPTIONS}
         onScroll={onScroll}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
