@@ -49,9 +49,9 @@ export async function rescheduleItem(
 
   // Undo restores the stored row, because `item.record` can be an optimistic copy.
   if (item.kind === 'task') {
-    const task = await requireRecord(tasks, id);
+    const task = await requireRecord(tasks, 'Task', id);
     return writePlanChange(context, buildTaskChange(task, dates));
   }
-  const milestone = await requireRecord(milestones, id);
+  const milestone = await requireRecord(milestones, 'Milestone', id);
   return writePlanChange(context, buildMilestoneChange(milestone, dates));
 }

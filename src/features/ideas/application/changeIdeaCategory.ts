@@ -6,6 +6,6 @@ export async function changeIdeaCategory(
   { transaction, now }: WriteContext,
   { ideaId, categoryId }: { ideaId: string; categoryId: string | null },
 ): Promise<void> {
-  const idea = await requireRecord(transaction.ideas, ideaId);
+  const idea = await requireRecord(transaction.ideas, 'Idea', ideaId);
   await transaction.ideas.save([{ ...idea, categoryId, updatedAt: now }]);
 }

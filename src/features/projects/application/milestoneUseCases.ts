@@ -45,7 +45,11 @@ export async function deleteMilestone(
   { milestoneId, shouldKeepTasks }: DeleteMilestoneInput,
 ): Promise<PlanChange> {
   const { transaction } = context;
-  const milestone = await requireRecord(transaction.milestones, milestoneId);
+  const milestone = await requireRecord(
+    transaction.milestones,
+    'Milestone',
+    milestoneId,
+  );
   const { projectId } = milestone;
   const tasks = await transaction.tasks.listBySection(projectId, milestoneId);
   const nextPosition = await transaction.tasks.getNextPosition(projectId, null);

@@ -94,7 +94,7 @@ export async function setTaskDone(
   context: WriteContext,
   { id, done }: Pick<Task, 'id' | 'done'>,
 ): Promise<PlanChange> {
-  const task = await requireRecord(context.transaction.tasks, id);
+  const task = await requireRecord(context.transaction.tasks, 'Task', id);
   const doneAt = done ? context.now : null;
   return writePlanChange(context, {
     projectId: task.projectId,
@@ -107,7 +107,7 @@ export async function deleteTask(
   context: WriteContext,
   taskId: string,
 ): Promise<PlanChange> {
-  const task = await requireRecord(context.transaction.tasks, taskId);
+  const task = await requireRecord(context.transaction.tasks, 'Task', taskId);
   return writePlanChange(context, {
     projectId: task.projectId,
     before: { tasks: [task] },
@@ -121,7 +121,7 @@ export async function moveTask(
   move: Move,
 ): Promise<PlanChange> {
   const { tasks } = context.transaction;
-  const { milestoneId } = await requireRecord(tasks, move.itemId);
+  const { milestoneId } = await requireRecord(tasks, 'Task', move.itemId);
   const sectionTasks = await tasks.listBySection(move.projectId, milestoneId);
   return writePlanChange(context, buildTaskMove(sectionTasks, move));
 }
