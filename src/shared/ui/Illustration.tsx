@@ -29,29 +29,20 @@ export function Illustration({ icon, tone }: IllustrationProps) {
           opacity={0.7}
         />
         <G transform="rotate(-8 64 66)">
+          <Rect x={18} y={16} width={92} height={100} {...cardProps} />
           <Rect
-            transform="translate(18 16)"
-            width={92}
-            height={100}
-            {...cardProps}
-          />
-          <Rect
-            transform="translate(32 34)"
+            x={32}
+            y={34}
             width={48}
             {...lineProps}
             fill={colors.ganttTaskFill}
           />
-          <Rect transform="translate(32 52)" width={60} {...lineProps} />
-          <Rect transform="translate(32 68)" width={52} {...lineProps} />
-          <Rect transform="translate(32 84)" width={34} {...lineProps} />
+          <Rect x={32} y={52} width={60} {...lineProps} />
+          <Rect x={32} y={68} width={52} {...lineProps} />
+          <Rect x={32} y={84} width={34} {...lineProps} />
         </G>
         <G transform="rotate(7 122 72)">
-          <Rect
-            transform="translate(80 30)"
-            width={84}
-            height={84}
-            {...cardProps}
-          />
+          <Rect x={80} y={30} width={84} height={84} {...cardProps} />
         </G>
       </Svg>
       <View style={styles.tile}>

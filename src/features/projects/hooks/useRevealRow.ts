@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { useLayoutHeight } from './useLayoutHeight';
 
 // Small enough to keep the row below an Undo toast.
 const BOTTOM_MARGIN = 16;
@@ -11,7 +11,7 @@ const BOTTOM_MARGIN = 16;
  */
 export function useRevealRow<Row>(rowIndex: number, rowHeight: number) {
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const [viewportHeight, handleLayout] = useLayoutHeight();
 
   useEffect(() => {
     const list = listRef.current;
@@ -25,10 +25,6 @@ export function useRevealRow<Row>(rowIndex: number, rowHeight: number) {
       list.scrollToOffset({ offset, animated: true });
     }
   }, [rowIndex, rowHeight, viewportHeight]);
-
-  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
-    setViewportHeight(nativeEvent.layout.height);
-  }
 
   return { listRef, handleLayout };
 }

@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import {
@@ -10,6 +9,7 @@ import {
   type ReorderRow,
 } from '../domain/reorderRows';
 import { useEachFrame } from './useEachFrame';
+import { useLayoutHeight } from './useLayoutHeight';
 import type { MoveRow } from './useMoveRow';
 
 const MAX_EDGE_SCROLL_STEP = 12;
@@ -45,7 +45,7 @@ export function useRowDrag(
   const listRef = useRef<FlashListRef<ReorderRow>>(null);
   const pointerRef = useRef<Pointer | null>(null);
   const [drag, setDrag] = useState<RowDrag | null>(null);
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const [viewportHeight, handleLayout] = useLayoutHeight();
   const liftedRowY = useSharedValue(0);
   const getScrollOffset = () =>
     listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
@@ -134,10 +134,6 @@ export function useRowDrag(
       endDrag(event.canceled);
     },
   });
-
-  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
-    setViewportHeight(nativeEvent.layout.height);
-  }
 
   return { listRef, gesture, drag, liftedRowY, handleLayout };
 }

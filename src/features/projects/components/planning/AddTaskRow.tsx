@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Milestone } from '../../../../shared/domain/entities';
 import { AppText, Icon, Touchable } from '../../../../shared/ui';
+import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { CardSegment } from '../detail/CardSegment';
 import { rowLayout } from '../detail/rowLayout';
 import { QuickAddInput } from './QuickAddInput';
@@ -32,7 +33,7 @@ export const AddTaskRow = memo(function AddTaskRow({
   const { t } = useTranslation();
   const quickAdd = useQuickAddContext();
   const [hasFocus, setHasFocus] = useState(false);
-  const [height, setHeight] = useState(0);
+  const [height, handleLayout] = useLayoutHeight();
   const milestoneId = milestone?.id ?? null;
   const isSelected = quickAdd.milestoneId === milestoneId;
   const isFocused = isSelected && hasFocus;
@@ -50,13 +51,7 @@ export const AddTaskRow = memo(function AddTaskRow({
   }, [isFocused, rowKey, height, onFocusChange]);
 
   return (
-    <CardSegment
-      isFirst={isFirst}
-      isLast
-      onLayout={({ nativeEvent }) => {
-        setHeight(nativeEvent.layout.height);
-      }}
-    >
+    <CardSegment isFirst={isFirst} isLast onLayout={handleLayout}>
       {isOpen ? (
         <QuickAddInput
           autoFocus={isFocused}
